@@ -1,0 +1,62 @@
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import Fastify from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+import { requireSession } from '#server/accounts/sessions';
+import { ROUTES } from '#server/routes';
+import { answerError, refusalFor } from './errors.js';
+
+const BODY_LIMIT = 64 * 1024;
+
+z.config(z.locales.es());
+
+/**
+ * Builds the API without listening. Every route needs a session, and then has
+ * `request.professionalId`, unless it declares `config: { public: true }`.
+ */
+export async function buildApp(core, fastifyOptions = {}) {
+	const { settings, log } = core;
+	const app = Fastify({
+		loggerInstance: log,
+		disableRequestLogging: true,
+		bodyLimit: BODY_LIMIT,
+		routerOptions: { maxParamLength: 200 },
+		trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
+		frameworkErrors: answerError,
+		...fastifyOptions,
+	});
+	app.setValidatorCompiler(validatorCompiler);
+	app.setSerializerCompiler(serializerCompiler);
+	app.setErrorHandler(answerError);
+	app.setNotFoundHandler((request, reply) => answerError(refusalFor(404), request, reply));
+
+	// Clients send a JSON content type on a DELETE with no body, which Fastify alone refuses.
+	const parseJson = app.getDefaultJsonParser('error', 'error');
+	app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body, done) =>
+		parseJson(request, body || '{}', done),
+	);
+
+	await app.register(helmet, {
+		// Google's consent window hands its result back to the page that opened it.
+		crossOriginOpenerPolicy: false,
+		contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+	});
+	await app.register(cors, {
+		origin: settings.appOrigins,
+		methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+	});
+
+	app.decorateRequest('professionalId', null);
+	app.addHook('onRequest', async (request) => {
+		if (request.is404 || request.routeOptions.config.public) return;
+		request.professionalId = await requireSession(core, request);
+	});
+	app.addHook('onResponse', async (request, reply) => {
+		const level = reply.statusCode < 400 ? 'debug' : 'info';
+		request.log[level]({ req: request, status: reply.statusCode, ms: reply.elapsedTime });
+	});
+
+	for (const routes of ROUTES) await app.register(routes, { core });
+	return app;
+}
