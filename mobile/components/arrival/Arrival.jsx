@@ -1,0 +1,11 @@
+import { View } from 'react-native';
+import { AssistantStatus } from './AssistantStatus';
+
+/** What the Agenda says above its appointments. */
+export function Arrival() {
+	return (
+		<View className="gap-3">
+			<AssistantStatus />
+		</View>
+	);
+}

@@ -1,0 +1,24 @@
+import { useFormState } from 'react-hook-form';
+import { useSubmit } from '@/hooks/useSubmit';
+import { notify } from '@/lib/notify';
+import { EditSheet } from './EditSheet';
+
+/** An EditSheet around a `useSchemaForm`: it calls `save(values)`, says `savedMessage` and closes. */
+export function FormSheet({ form, save, savedMessage = 'Cambios guardados', onClose, ...props }) {
+	const { isValid, isDirty } = useFormState({ control: form.control });
+	const { submit, saving, error } = useSubmit(form, save, () => {
+		onClose();
+		notify(savedMessage);
+	});
+	return (
+		<EditSheet
+			valid={isValid}
+			dirty={isDirty}
+			saving={saving}
+			error={error}
+			onConfirm={submit}
+			onClose={onClose}
+			{...props}
+		/>
+	);
+}

@@ -1,0 +1,20 @@
+/** Every colour of the app. Tailwind makes a class of each key; props that take no class read it here. */
+export const palette = {
+	background: '#1C1C1E',
+	card: '#2C2C2E',
+	raised: '#3A3A3C',
+	outline: '#7C7C80',
+	scrim: '#000000A6',
+	foreground: '#FFFFFF',
+	muted: '#AEAEB2',
+	primary: '#0A6FDB',
+	accent: '#64B0FF',
+	'accent-soft': '#1B3350',
+	destructive: '#D70015',
+	danger: '#FF8A80',
+	'danger-soft': '#462423',
+	success: '#4CD97B',
+	'success-soft': '#1C3B28',
+	warning: '#FFB340',
+	'warning-soft': '#41321A',
+};

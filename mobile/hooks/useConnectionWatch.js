@@ -1,0 +1,28 @@
+import { focusManager } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { probeServer } from '@/api/client';
+import { watchNetwork } from '@/lib/deviceNetwork';
+import { setOnline, useOnline } from '@/stores/connection';
+
+const PROBE_EVERY_MS = 4000;
+
+/** Keeps the offline state true, and refreshes stale data when the app returns to the front. */
+export function useConnectionWatch() {
+	const online = useOnline();
+
+	useEffect(() => watchNetwork((connected) => (connected ? probeServer() : setOnline(false))), []);
+
+	useEffect(() => {
+		if (online) return undefined;
+		const timer = setInterval(probeServer, PROBE_EVERY_MS);
+		return () => clearInterval(timer);
+	}, [online]);
+
+	useEffect(() => {
+		const subscription = AppState.addEventListener('change', (state) =>
+			focusManager.setFocused(state === 'active'),
+		);
+		return () => subscription.remove();
+	}, []);
+}

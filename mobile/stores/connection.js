@@ -1,0 +1,12 @@
+import { onlineManager } from '@tanstack/react-query';
+import { create } from 'zustand';
+
+const useConnection = create(() => ({ online: true }));
+
+export function setOnline(online) {
+	useConnection.setState({ online });
+	onlineManager.setOnline(online);
+}
+
+/** False while the server cannot be reached: the banner shows and writes are disabled. */
+export const useOnline = () => useConnection((state) => state.online);
