@@ -1,0 +1,39 @@
+import { consistsOf, has, without } from './text/phrases.js';
+
+const TOPIC_LISTS = { address: 'askingAddress', hours: 'askingHours', modes: 'askingModes' };
+const KEYWORDS = new Map([
+	['confirmo', 'confirm'],
+	['confirmar', 'confirm'],
+	['cancelar', 'cancel'],
+	['baja', 'stop'],
+	['stop', 'stop'],
+	['alta', 'start'],
+]);
+
+/** Keywords act unasked, so they are read as typed, never respelled. */
+export function readKeyword(tokens) {
+	return tokens.length === 1 ? KEYWORDS.get(tokens[0].typed) : undefined;
+}
+
+export function readPrivacy(tokens, expecting) {
+	const meant = without('notPrivacy', tokens);
+	if (readKeyword(tokens) === 'stop') return 'opt_out';
+	if (has('optingOut', meant)) return 'opt_out';
+	const asked = expecting === 'consent' ? without('withholdingData', meant) : meant;
+	return has('dataRights', asked) || consistsOf(['myData'], tokens) ? 'data_rights' : undefined;
+}
+
+export function readMode(tokens) {
+	const meant = without('modeRefused', tokens);
+	const [online, inPerson] = [has('online', meant), has('inPerson', meant)];
+	if (online === inPerson) return undefined;
+	return online ? 'online' : 'in_person';
+}
+
+export function readTopics(tokens) {
+	const topics = Object.keys(TOPIC_LISTS).filter((topic) => has(TOPIC_LISTS[topic], tokens));
+	const asked = tokens.filter(({ clause }) => clause.asks);
+	const asksMode =
+		(has('online', asked) || has('inPerson', asked)) && !has('bookingOutright', asked);
+	return asksMode && !topics.length ? ['modes'] : topics;
+}

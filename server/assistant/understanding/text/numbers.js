@@ -1,0 +1,39 @@
+import { once } from './once.js';
+import { tableOf } from './vocabulary.js';
+
+const numberWords = once(() => tableOf('numberTable'));
+
+const RANGES = [
+	['<hour>', 0, 24],
+	['<day>', 1, 31],
+	['<minute>', 0, 59],
+	['<military>', 100, 2359],
+	['<year>', 2000, 2099],
+	['<number>', 0, Infinity],
+];
+
+export function valueOf(word) {
+	const digits = /^\d+$/.test(word) ? word : numberWords().get(word);
+	return digits === undefined ? undefined : Number(digits);
+}
+
+/** The kinds of number that a phrase can ask for and this value can be. */
+export function numberForms(value) {
+	return RANGES.filter(([, low, high]) => value >= low && value <= high).map(([form]) => form);
+}
+
+/** Reads the number written out from word `at` on: "treinta y uno", "dos mil veintisiete". */
+export function compoundAt(words, at) {
+	const [first, second, third] = words.slice(at, at + 3).map(({ word }) => word);
+	if (/^\d/.test(first)) return undefined;
+	if (first === 'dos' && second === 'mil' && valueOf(third) < 100) {
+		const rest = compoundAt(words, at + 2) ?? { value: valueOf(third), size: 1 };
+		return { value: 2000 + rest.value, size: 2 + rest.size };
+	}
+	const tens = valueOf(first);
+	if (tens >= 20 && tens % 10 === 0 && second === 'y' && valueOf(third) < 10) {
+		return { value: tens + valueOf(third), size: 3 };
+	}
+	if (first === 'veinti' && valueOf(second) < 10) return { value: 20 + valueOf(second), size: 2 };
+	return undefined;
+}

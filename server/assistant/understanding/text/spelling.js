@@ -1,0 +1,113 @@
+import { once } from './once.js';
+import { tableOf, vocabularyForms } from './vocabulary.js';
+
+const SHORTEST_TYPO = 5;
+const LONGEST_WORD = 24;
+const SHORTEST_STEM = 4;
+const LETTERS = 'abcdefgijklmnoprstuxy';
+const KEYBOARD = ['qwertyuiop', 'asdfghjkl', 'zxcvbnm'];
+
+/** Lower case without accents. The ñ stays, since "uña" and "una" are different words. */
+export function fold(text) {
+	return text
+		.normalize('NFKD')
+		.toLowerCase()
+		.replace(/n\u0303/g, 'ñ')
+		.replace(/\p{M}/gu, '');
+}
+
+const SOUNDS = /ch|c(?=[ei])|qu?|gu(?=[ei])|g(?=[ei])|ll|y$|n(?=[bvp])|[cvzhñw]/g;
+const SOUND_OF = { ch: 'c', q: 'k', qu: 'k', gu: 'g', g: 'j', ll: 'y', y: 'i', n: 'm' };
+Object.assign(SOUND_OF, { v: 'b', z: 's', h: '', ñ: 'n', w: 'u' });
+
+/** One spelling for all words that sound alike in Mexico: "sita" and "cita", "aser" and "hacer". */
+export function soundOf(word) {
+	return word
+		.replace(SOUNDS, (letters, at) => {
+			if (letters !== 'c') return SOUND_OF[letters];
+			return /[ei]/.test(word[at + 1] ?? '') ? 's' : 'k';
+		})
+		.replace(/(.)\1+/g, '$1');
+}
+
+const dictionary = once(() => {
+	const wordBySound = new Map();
+	const stemBySound = new Map();
+	for (const form of vocabularyForms()) {
+		if (form.startsWith('*')) continue;
+		const [bySound, letters] = form.endsWith('*')
+			? [stemBySound, form.slice(0, -1)]
+			: [wordBySound, form];
+		const sound = soundOf(letters);
+		if (!bySound.has(sound)) bySound.set(sound, letters);
+	}
+	return { wordBySound, stemBySound, shorthand: tableOf('shorthandTable') };
+});
+
+/** The word itself and each `stem*` and `*ending` of the vocabulary that it fits. */
+export function formsOf(word) {
+	const known = vocabularyForms();
+	const forms = [word];
+	if (word.length > LONGEST_WORD) return forms;
+	for (let size = 3; size <= word.length; size++) {
+		const stem = `${word.slice(0, size)}*`;
+		const ending = `*${word.slice(-size)}`;
+		if (known.has(stem)) forms.push(stem);
+		if (size < word.length - 1 && known.has(ending)) forms.push(ending);
+	}
+	return forms;
+}
+
+export function isKnown(word) {
+	return vocabularyForms().has(word) || formsOf(word).length > 1;
+}
+
+function byStemSound(sound) {
+	for (let size = sound.length; size >= SHORTEST_STEM; size--) {
+		const stem = dictionary().stemBySound.get(sound.slice(0, size));
+		if (stem) return stem + sound.slice(size);
+	}
+}
+
+function neighboursOf(letter) {
+	const row = KEYBOARD.find((keys) => keys.includes(letter)) ?? '';
+	const at = row.indexOf(letter);
+	return (row[at - 1] ?? '') + (row[at + 1] ?? '');
+}
+
+/** The sounds one slip of the thumb away, likeliest first. The first letter is trusted. */
+function* slipsOf(word, sound) {
+	for (let at = 0; at < word.length - 1; at++) {
+		yield soundOf(word.slice(0, at) + word[at + 1] + word[at] + word.slice(at + 2));
+	}
+	for (let at = 1; at <= sound.length; at++) {
+		for (const letter of LETTERS) yield sound.slice(0, at) + letter + sound.slice(at);
+	}
+	for (let at = 1; at < word.length; at++) {
+		const [before, after] = [word.slice(0, at), word.slice(at + 1)];
+		if (word.length > SHORTEST_TYPO) yield soundOf(before + after);
+		for (const letter of neighboursOf(word[at])) yield soundOf(before + letter + after);
+	}
+}
+
+function byTypo(word, sound) {
+	if (word.length < SHORTEST_TYPO) return undefined;
+	const { wordBySound } = dictionary();
+	for (const slip of slipsOf(word, sound)) {
+		if (wordBySound.has(slip)) return wordBySound.get(slip);
+	}
+}
+
+/** The vocabulary's spelling of a folded word, as one or more words; the word itself if none. */
+export function respell(word) {
+	const { wordBySound, shorthand } = dictionary();
+	const expansion = shorthand.get(word);
+	if (expansion) return expansion;
+	if (word.length > LONGEST_WORD || vocabularyForms().has(word)) return word;
+	const sound = soundOf(word);
+	return (
+		shorthand.get(word.replace(/(.)\1+/g, '$1')) ??
+		wordBySound.get(sound) ??
+		(isKnown(word) ? word : (byStemSound(sound) ?? byTypo(word, sound) ?? word))
+	);
+}

@@ -1,0 +1,84 @@
+import { compoundAt, numberForms, valueOf } from './numbers.js';
+import { once } from './once.js';
+import { fold, formsOf, respell } from './spelling.js';
+import { entriesOf } from './vocabulary.js';
+
+const PIECE = new RegExp(
+	[
+		/(?<date>\d{4}[-/]\d\d?[-/]\d\d?|\d\d?[-/.]\d\d?[-/.](?:\d{4}|\d\d)|\d\d? ?\/ ?\d\d?)(?![\d:])/,
+		/(?<clock>\d\d?(?:: ?|[.;h])[0-5]\d)(?::\d\d)?(?!\d)/,
+		/(?<meridiem>(?<![\p{L}\p{M}])[ap](?:\. ?| )?m\b\.?)(?![\p{L}\p{M}])/,
+		/(?<ordinal>\d\d?)(?:[°ºª]|(?:er[oa]?|r[oa]|d[oa]|t[oa]|v[oa]|m[oa])\b)/,
+		/(?<digits>\d+)[\ufe0f\u20e3]*/,
+		/(?<letters>\p{L}[\p{L}\p{M}]*)/,
+		/(?<dash>(?<=[\dm] ?)[-–](?= ?\d))/,
+		/(?<stop>[,.;:!¡?¿()\n…]|\s[-–—]\s|\p{Extended_Pictographic})/,
+	]
+		.map((pattern) => pattern.source)
+		.join('|'),
+	'giu',
+);
+
+const dottedWords = once(() => new Set(entriesOf('dottedAbbreviation')));
+
+function wordsOf({ date, clock, meridiem, ordinal, digits, letters, dash }) {
+	const figures = (text) => text.match(/\d+/g).map(Number);
+	if (date === '1/2') return [{ word: 'media' }];
+	if (date) return [{ word: date, figures: figures(date), forms: ['<date>'] }];
+	if (clock) return [{ word: clock, figures: figures(clock), forms: ['<clock>'] }];
+	if (meridiem) return [{ word: `${fold(meridiem[0])}m` }];
+	if (dash) return [{ word: 'a' }];
+	if (!letters) return [{ word: ordinal ?? digits, isOrdinal: Boolean(ordinal) }];
+	const typed = fold(letters);
+	return respell(typed.replace(/(.)\1{2,}/g, '$1$1'))
+		.split(' ')
+		.map((word) => ({ word, typed }));
+}
+
+function isAbbreviationDot(stop, previous, at) {
+	if (stop !== '.' || previous?.to !== at || !previous.typed) return false;
+	return previous.typed.length === 1 || dottedWords().has(previous.typed);
+}
+
+function split(text) {
+	const words = [];
+	let clause = { asks: false };
+	for (const match of text.matchAll(PIECE)) {
+		const { stop } = match.groups;
+		if (!stop) {
+			const place = { from: match.index, to: match.index + match[0].length, clause };
+			for (const word of wordsOf(match.groups)) words.push(Object.assign(word, place));
+		} else if (!isAbbreviationDot(stop, words.at(-1), match.index)) {
+			if (stop === '?' && words.length) words.at(-1).clause.asks = true;
+			clause = { asks: stop === '¿' };
+		}
+	}
+	return words;
+}
+
+/**
+ * Splits a message into words in the vocabulary's spelling. Each keeps its place in the text, its
+ * clause, its value if it is a number, and the `forms` by which phrases can match it.
+ */
+export function tokenize(text) {
+	const words = split(text);
+	const tokens = [];
+	for (let at = 0; at < words.length;) {
+		const { word, typed, from, to, clause, figures, forms, isOrdinal } = words[at];
+		const { value, size } = compoundAt(words, at) ?? { value: valueOf(word), size: 1 };
+		const kinds = value === undefined ? [] : numberForms(value);
+		tokens.push({
+			word,
+			typed,
+			from,
+			to,
+			clause,
+			opensClause: clause !== tokens.at(-1)?.clause,
+			value,
+			figures,
+			forms: forms ?? [...formsOf(word), ...kinds, ...(isOrdinal ? ['<ordinal>'] : [])],
+		});
+		at += size;
+	}
+	return tokens;
+}

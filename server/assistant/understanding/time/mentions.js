@@ -1,0 +1,94 @@
+import { consistsOf, has, reach, scan } from '../text/phrases.js';
+import { DAY_MEANINGS } from './days.js';
+import { HOUR_MEANINGS } from './hours.js';
+
+const MEANINGS = { ...DAY_MEANINGS, ...HOUR_MEANINGS };
+const LISTS = ['notATime', ...Object.keys(MEANINGS)];
+const BOUNDS = ['boundFrom', 'boundAfter', 'boundBefore', 'boundBy', 'boundUntil'];
+const LONGEST_BOUND = 8;
+
+// More than any real wish holds; it keeps the pairing of mentions cheap on a pasted calendar.
+const MOST_MENTIONS = 24;
+
+function mention(list, tokens, { start, end }, context) {
+	const kind = list in DAY_MEANINGS ? 'day' : 'hour';
+	return { list, kind, start, end, ...MEANINGS[list](tokens.slice(start, end), context) };
+}
+
+/** A bare number takes its sense from a neighbour: "el 3 o 4 de mayo", "a las 5 o 6", "lunes 4". */
+function bareNumbers(mentions, tokens, context) {
+	return mentions.flatMap((known, index) => {
+		const found = [known];
+		const list = known.clock ? 'clockTime' : known.date && 'dateNamed';
+		const limit = mentions[index + 1]?.start ?? tokens.length;
+		for (let at = known.end; list;) {
+			const end = reach('furtherNumber', tokens, at);
+			if (end === at || end > limit) break;
+			found.push(mention(list, tokens, { start: at + 1, end }, context));
+			at = end;
+		}
+		const start = known.start - 2;
+		const isFree = start >= (mentions[index - 1]?.end ?? 0);
+		if (list && isFree && reach('priorNumber', tokens, start) === known.start) {
+			found.unshift(mention(list, tokens, { start, end: start + 1 }, context));
+		}
+		return found;
+	});
+}
+
+/** "El 3 o el 4 de mayo" names its month once. */
+function shareMonths(mentions, tokens, context) {
+	return mentions.map((one, index) => {
+		const later = mentions.slice(index + 1, index + 4).find((other) => other.month);
+		if (!one.date || one.month || !later || one.date > later.date) return one;
+		if (later.start - one.end > 3) return one;
+		return {
+			...one,
+			days: later.days
+				.map((day) => day - later.date + one.date)
+				.filter((day) => day >= context.today),
+		};
+	});
+}
+
+/** Takes in the words before a mention that make it a limit: "antes de", "a partir del". */
+function withBound(one, floor, tokens) {
+	for (let start = Math.max(floor, one.start - LONGEST_BOUND); start < one.start; start++) {
+		const bound = BOUNDS.find((list) => reach(list, tokens, start) >= one.start);
+		if (bound) return { ...one, start, bound };
+	}
+	const onwards = reach('onwards', tokens, one.end);
+	if (onwards > one.end) return { ...one, end: onwards, bound: 'boundFrom' };
+	const atMost = reach('atTheLatest', tokens, one.end);
+	return atMost > one.end ? { ...one, end: atMost, bound: 'boundBy' } : one;
+}
+
+function linkBetween(previous, one, tokens) {
+	const between = tokens.slice(previous.end, one.start);
+	const opening = tokens.slice(Math.max(0, previous.start - 2), previous.start + 1);
+	const sameClause = tokens[previous.end - 1].clause === tokens[one.start].clause;
+	const first = between[0]?.word ?? tokens[one.start].word;
+	if (sameClause && previous.kind === one.kind && consistsOf(['timeFiller'], between)) {
+		const isSpan = ['a', 'al', 'hasta'].includes(first);
+		if (isSpan || (first === 'y' && has('between', opening))) return 'range';
+	}
+	if (has('alternative', between)) return consistsOf(['timeFiller'], between) ? 'or' : 'orElse';
+	return consistsOf(['timeFiller'], between) ? 'and' : undefined;
+}
+
+/** Every day and hour that the text names, in order, each with its link to the one before. */
+export function findMentions(tokens, context) {
+	const named = scan(LISTS, tokens)
+		.filter(({ list }) => list !== 'notATime')
+		.slice(0, MOST_MENTIONS)
+		.map((span) => mention(span.list, tokens, span, context));
+	const all = shareMonths(bareNumbers(named, tokens, context), tokens, context);
+	const mentions = [];
+	for (const found of all.slice(0, MOST_MENTIONS)) {
+		const previous = mentions.at(-1);
+		if (previous?.end > found.start) continue;
+		const one = withBound(found, previous?.end ?? 0, tokens);
+		mentions.push({ ...one, link: previous && linkBetween(previous, one, tokens) });
+	}
+	return mentions;
+}

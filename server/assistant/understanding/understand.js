@@ -1,0 +1,69 @@
+import { readEmoji } from './answers.js';
+import { readKeyword, readMode, readPrivacy, readTopics } from './details.js';
+import { readIntent } from './intent.js';
+import { readName } from './name.js';
+import { readHealth } from './safety.js';
+import { readCues } from './scheduling.js';
+import { has, hide } from './text/phrases.js';
+import { tokenize } from './text/tokens.js';
+import { readTime } from './time/wish.js';
+
+const ABOUT_EXISTING = ['cancel', 'confirm', 'my_appointment'];
+
+function timeFields(time, intent, cues) {
+	const isAboutExisting = ABOUT_EXISTING.includes(intent);
+	const hasOld = time.mentions.some(({ role }) => role === 'old');
+	const givesUp = intent === 'reschedule' || cues.cancels || cues.misses;
+	const roles = hasOld
+		? ['old']
+		: isAboutExisting
+			? ['refused', 'wanted']
+			: givesUp
+				? ['refused']
+				: [];
+	const about = time.pointedAt(...roles);
+	const windows = isAboutExisting ? undefined : time.windows();
+	return { ...(about.length && { about }), ...(windows && { windows, wish: time.wish }) };
+}
+
+function withoutEmpty(reading) {
+	const isSet = ([, value]) => value !== undefined && value !== false;
+	return Object.fromEntries(Object.entries(reading).filter(isSet));
+}
+
+/** Reads one patient message. docs/understanding.md describes the input and every field. */
+export function understand({ text, now, expecting, offered }) {
+	const typed = String(text ?? '');
+	if (!/[\p{L}\p{N}]/u.test(typed)) return { intent: readEmoji(typed, expecting), emojiOnly: true };
+
+	const everyToken = tokenize(typed);
+	const named = readName(everyToken, typed, expecting);
+	const tokens = hide(everyToken, named ? [named] : []);
+	const slots = (expecting === 'slot' && offered) || [];
+	const cues = readCues(tokens);
+	const message = {
+		tokens,
+		expecting,
+		cues,
+		offered: slots,
+		name: named?.name,
+		time: readTime(tokens, { now, offered: slots, moves: cues.moves }),
+		privacy: readPrivacy(tokens, expecting),
+		topics: readTopics(tokens),
+		mode: readMode(tokens),
+	};
+	const health = readHealth(tokens);
+	const { intent, choice, chosenBy } = health ? { intent: health } : readIntent(message);
+	return withoutEmpty({
+		intent,
+		choice,
+		chosenBy,
+		name: message.name,
+		...timeFields(message.time, intent, cues),
+		mode: message.mode,
+		topics: message.topics.length ? message.topics : undefined,
+		privacy: message.privacy,
+		keyword: readKeyword(everyToken),
+		keeps: cues.holds || has('leaving', tokens),
+	});
+}
