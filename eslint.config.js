@@ -44,7 +44,7 @@ export default defineConfig([
 		settings: { 'import/resolver': { typescript: { project: mobilePaths } } },
 	},
 	{
-		files: ['mobile/**/__tests__/**', 'mobile/jest*', 'mobile/jest/**', 'mobile/*.config.js'],
+		files: ['mobile/**/__tests__/**', 'mobile/testing/**', 'mobile/*.config.js'],
 		languageOptions: { globals: { ...globals.jest, ...globals.node } },
 	},
 ]);

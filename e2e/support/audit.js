@@ -1,4 +1,4 @@
-/* global axe, document, getComputedStyle, innerWidth, requestAnimationFrame */
+/* global axe */
 import assert from 'node:assert/strict';
 import path from 'node:path';
 import axeCore from 'axe-core';
