@@ -16,7 +16,8 @@ const edgeSchema = z
 	.refine(({ date, dateTime }) => Boolean(date) !== Boolean(dateTime))
 	.refine(({ dateTime, timeZone }) => !dateTime || timeZone || HAS_OFFSET.test(dateTime));
 
-export const hasOffset = (dateTime) => HAS_OFFSET.test(dateTime) && Date.parse(dateTime) > 0;
+export const hasOffset = (dateTime) =>
+	HAS_OFFSET.test(dateTime) && !Number.isNaN(Date.parse(dateTime));
 
 export const localMidnight = (date, zone) => fromZonedTime(`${date}T00:00:00`, zone).getTime();
 

@@ -65,6 +65,13 @@ function serveCalendar({ app, operation }, { oauth, calendars, channels, paging 
 	);
 }
 
+/** In Google's own app a new time replaces the old one, whether either is all-day or not. */
+const asOwnerEdit = ({ start, end, ...changes }) => ({
+	...changes,
+	...(start && { start: { date: null, dateTime: null, ...start } }),
+	...(end && { end: { date: null, dateTime: null, ...end } }),
+});
+
 /** What the owner of an account can do. Each takes the account's address first. */
 function ownerControls({ oauth, idTokens, calendars, channels }) {
 	const events = (account, query) =>
@@ -73,7 +80,7 @@ function ownerControls({ oauth, idTokens, calendars, channels }) {
 		listEvents: (account, query = {}) => events(account, query),
 		allEvents: (account) => events(account, { showDeleted: 'true' }),
 		insertEvent: calendars.insert,
-		patchEvent: calendars.patch,
+		patchEvent: (account, id, changes) => calendars.patch(account, id, asOwnerEdit(changes)),
 		deleteEvent: calendars.remove,
 		revoke: oauth.revoke,
 		channels: channels.openOf,

@@ -117,10 +117,7 @@ test('a create whose answer is lost leaves one event', async (t) => {
 test('the id of a deleted event cannot be created again, but can be written', async (t) => {
 	const { calendar, owner } = await openCalendar(t);
 	await calendar.writeEvent(VISIT);
-	owner.patchEvent(ANA, VISIT.id, {
-		start: { ...ALL_MONDAY.start, dateTime: null },
-		end: { ...ALL_MONDAY.end, dateTime: null },
-	});
+	owner.patchEvent(ANA, VISIT.id, ALL_MONDAY);
 	owner.deleteEvent(ANA, VISIT.id);
 	await assert.rejects(calendar.createEvent(VISIT), { kind: 'gone' });
 	await calendar.writeEvent({ ...VISIT, start: at('09:00') });
