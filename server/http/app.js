@@ -47,7 +47,12 @@ export async function buildApp(core, fastifyOptions = {}) {
 		methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
 	});
 
+	// What the API's description and the access tests are made from.
+	app.decorate('routeTable', []);
+	app.addHook('onRoute', (route) => app.routeTable.push(route));
+
 	app.decorateRequest('professionalId', null);
+	app.decorateRequest('sessionId', null);
 	app.addHook('onRequest', async (request) => {
 		if (request.is404 || request.routeOptions.config.public) return;
 		request.professionalId = await requireSession(core, request);
