@@ -1,5 +1,7 @@
-import { Screen } from '@/components/ui/Screen';
+import { router } from 'expo-router';
+import { Paywall } from '@/components/paywall/Paywall';
+import { goBack } from '@/components/ui/Screen';
 
 export default function PaywallRoute() {
-	return <Screen title="Pro" />;
+	return <Paywall onDecline={() => goBack()} onActive={() => router.dismissTo('/')} />;
 }

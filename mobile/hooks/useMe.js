@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { fetchMe } from '@/api/account';
+import { fetchMe, updateMe } from '@/api/account';
 import { queryClient } from '@/lib/queryClient';
 import { useSession } from '@/stores/session';
 
@@ -20,4 +20,12 @@ export function useMe() {
 }
 
 /** Reads the professional again after a write that changes it on the server. */
-export const reloadMe = () => queryClient.invalidateQueries({ queryKey: ME_KEY });
+export const reloadMe = ({ throwOnError = false } = {}) =>
+	queryClient.invalidateQueries({ queryKey: ME_KEY }, { throwOnError });
+
+export async function saveMe(changes) {
+	const me = await updateMe(changes);
+	// A read that began before this write would bring the old values back.
+	await queryClient.cancelQueries({ queryKey: ME_KEY });
+	queryClient.setQueryData(ME_KEY, (current) => (current?.id === me.id ? me : undefined));
+}

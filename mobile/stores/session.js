@@ -1,8 +1,16 @@
 import { create } from 'zustand';
+import { accountStorage } from '@/lib/accountStorage';
 import { queryClient } from '@/lib/queryClient';
 import { forgetToken, readToken, saveToken } from '@/lib/tokenStorage';
 
-const BLANK = { token: null, pushToken: null, paywallDue: false, returning: false, expired: false };
+const BLANK = {
+	token: null,
+	pushToken: null,
+	paywallDue: false,
+	returning: false,
+	expired: false,
+	typedEmail: '',
+};
 
 /** `status` is 'loading' until the stored token has been read, then 'signedIn' or 'signedOut'. */
 export const useSession = create(() => ({ ...BLANK, status: 'loading' }));
@@ -21,5 +29,5 @@ export async function beginSession(token) {
 export async function endSession({ expired = false } = {}) {
 	useSession.setState({ ...BLANK, status: 'signedOut', returning: true, expired });
 	queryClient.clear();
-	await forgetToken();
+	await Promise.all([forgetToken(), accountStorage.clear()]);
 }

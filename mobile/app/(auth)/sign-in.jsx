@@ -1,5 +1,1 @@
-import { Screen } from '@/components/ui/Screen';
-
-export default function SignInRoute() {
-	return <Screen title="Inicia sesión" />;
-}
+export { SignIn as default } from '@/components/auth/SignIn';

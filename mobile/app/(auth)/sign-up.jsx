@@ -1,5 +1,1 @@
-import { Screen } from '@/components/ui/Screen';
-
-export default function SignUpRoute() {
-	return <Screen title="Crea tu cuenta" />;
-}
+export { SignUp as default } from '@/components/auth/SignUp';

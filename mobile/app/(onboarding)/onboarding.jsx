@@ -1,5 +1,1 @@
-import { Screen } from '@/components/ui/Screen';
-
-export default function OnboardingRoute() {
-	return <Screen title="Perfil" />;
-}
+export { Onboarding as default } from '@/components/onboarding/Onboarding';

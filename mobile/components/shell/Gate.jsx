@@ -1,11 +1,9 @@
 import { Stack } from 'expo-router';
 import { useEffect } from 'react';
-import { NO_HEADER } from '@/constants/navigation';
+import { NO_HEADER, ONBOARDING_STEPS } from '@/constants/navigation';
 import { useMeQuery } from '@/hooks/useMe';
 import { restoreSession, useSession } from '@/stores/session';
 import { Launch } from './Launch';
-
-const ONBOARDING_STEPS = 3;
 
 /** Offers only the routes of the account's stage; the router leaves a route that stops being offered. */
 export function Gate() {
@@ -29,12 +27,16 @@ export function Gate() {
 			<Stack.Protected guard={signedIn && !onboarded}>
 				<Stack.Screen name="(onboarding)/onboarding" />
 			</Stack.Protected>
+			<Stack.Protected guard={onboarded && paywallDue}>
+				<Stack.Screen name="(onboarding)/pro" />
+			</Stack.Protected>
 			<Stack.Protected guard={onboarded && !paywallDue}>
 				<Stack.Screen name="(tabs)" />
 				<Stack.Screen name="(details)" />
+				<Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
 			</Stack.Protected>
-			<Stack.Protected guard={onboarded}>
-				<Stack.Screen name="paywall" />
+			<Stack.Protected guard={signedIn}>
+				<Stack.Screen name="delete-account" />
 			</Stack.Protected>
 		</Stack>
 	);

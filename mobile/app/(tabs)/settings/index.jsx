@@ -1,5 +1,1 @@
-import { Screen } from '@/components/ui/Screen';
-
-export default function SettingsRoute() {
-	return <Screen title="Ajustes" />;
-}
+export { Settings as default } from '@/components/settings/Settings';

@@ -1,0 +1,1 @@
+export { CalendarSettings as default } from '@/components/settings/CalendarSettings';

@@ -1,0 +1,1 @@
+export { SubscriptionSettings as default } from '@/components/settings/SubscriptionSettings';

@@ -1,0 +1,32 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { registerDevice } from '@/api/account';
+import { askPushPermission, readPushPermission, readPushToken } from '@/lib/push';
+import { useSession } from '@/stores/session';
+
+async function registerThisPhone() {
+	const pushToken = await readPushToken();
+	await registerDevice(pushToken);
+	useSession.setState({ pushToken });
+	return pushToken;
+}
+
+/** The notification permission. Whenever it is granted, this phone is registered with the server. */
+export function usePush() {
+	// Never fresh, so that a change made in the system's settings is seen on coming back.
+	const permission = useQuery({
+		queryKey: ['push-permission'],
+		queryFn: readPushPermission,
+		staleTime: 0,
+	});
+	const registration = useQuery({
+		queryKey: ['push-registration'],
+		queryFn: registerThisPhone,
+		enabled: permission.data === 'granted',
+		staleTime: Infinity,
+	});
+	const asking = useMutation({
+		mutationFn: askPushPermission,
+		onSettled: () => permission.refetch(),
+	});
+	return { permission: permission.data, registration, ask: () => asking.mutateAsync() };
+}
