@@ -5,7 +5,7 @@ import { forgetToken, saveToken } from '@/lib/tokenStorage';
 import { setOnline } from '@/stores/connection';
 import { useSession } from '@/stores/session';
 import { fakeServer } from './fakeServer';
-import { professional } from './professional';
+import { professional, SETTINGS } from './professional';
 
 /** Starts the whole app afresh at `url`, and returns its fake server. */
 export async function openApp(url, { signedIn = true, me = professional(), answers } = {}) {
@@ -14,7 +14,7 @@ export async function openApp(url, { signedIn = true, me = professional(), answe
 	await (signedIn ? saveToken('token') : forgetToken());
 	useSession.setState(useSession.getInitialState());
 	setOnline(true);
-	const server = fakeServer({ 'GET /me': me, ...answers });
+	const server = fakeServer({ ...SETTINGS, 'GET /me': me, ...answers });
 	renderRouter('./app', { initialUrl: url });
 	await act(async () => {});
 	return server;

@@ -33,3 +33,15 @@ export const professional = (changes) => ({
 	},
 	...changes,
 });
+
+/** That practice's other resources, as a fake server's answers. */
+export const SETTINGS = {
+	'GET /availability': {
+		windows: [{ weekday: 1, start: '09:00', end: '13:00' }],
+		slotMinutes: 50,
+		bufferMinutes: 10,
+		minNoticeHours: 2,
+		horizonDays: 30,
+	},
+	'GET /reminder-settings': { offsetsHours: [24, 2] },
+};

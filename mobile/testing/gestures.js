@@ -1,0 +1,8 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+/** Waits for the control with this role and name, and presses it. */
+export const press = async (name, role = 'button') =>
+	userEvent.press(await screen.findByRole(role, { name }));
+
+export const fill = async (label, text) =>
+	userEvent.paste(await screen.findByLabelText(label), text);
