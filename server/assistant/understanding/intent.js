@@ -58,7 +58,7 @@ function unprompted({ tokens, time, cues, topics, mode }) {
 	if (consistsOf(['thanking', 'greeting', 'acknowledging', 'courtesy'], tokens)) {
 		return { intent: smallTalk(tokens) ?? 'greeting' };
 	}
-	const guess = time.wanted.length || mode ? 'book' : smallTalk(tokens);
+	const guess = time.mentions.length || mode ? 'book' : smallTalk(tokens);
 	return { intent: guess ?? 'other', isWeak: true };
 }
 

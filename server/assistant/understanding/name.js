@@ -32,7 +32,11 @@ function nameFrom(start, tokens, text, { isSure }) {
 			(text[token.to] === '.' && token.typed.length <= 2 && !has('neverInName', [token]))
 		)
 			return true;
-		if (isListedName(token)) return true;
+		if (
+			isListedName(token) ||
+			(at > start && /^\p{Lu}$/u.test(text.slice(token.from, token.to)) && !tokens[at + 1])
+		)
+			return true;
 		if (reach('neverInName', tokens, at) > at) return false;
 		return looksLikeName(token) || isCapitalised(token) || (isSure && !has('clinical', [token]));
 	};
@@ -43,8 +47,7 @@ function nameFrom(start, tokens, text, { isSure }) {
 	if (!words.length || words.length > MOST_WORDS || isParticle(words[0])) return undefined;
 	const isTitled =
 		words.length > 1 && words.every((word) => isParticle(word) || isCapitalised(word));
-	const isAbbreviated =
-		words.length > 1 && words[0].typed.length <= 3 && looksLikeName(words.at(-1));
+	const isAbbreviated = words.length > 1 && words[0].typed.length <= 3 && looksLikeName(words[1]);
 	const opens = isSure
 		? looksLikeName(words[0]) || isTitled || isAbbreviated
 		: isListedName(words[0]) || (words.some(looksLikeName) && isCapitalised(words[0]));

@@ -8,7 +8,7 @@ export function readCues(tokens) {
 		moves: has('moving', meant),
 		misses: has('missing', meant),
 		unable: has('unable', meant),
-		books: has('booking', meant),
+		books: has('booking', without('missing', meant)),
 		attends: has('attending', without('notAttending', tokens)),
 		holds: has('holding', tokens),
 		asksOwn: has('askingOwnAppointment', tokens),
@@ -30,7 +30,7 @@ export function schedulingIntent(cues, { wanted, mentions }) {
 	if (cues.cancels || cues.misses) {
 		const wantsAnother = cues.seeksOther || (namesNew && (givesUp || cues.books));
 		if (wantsAnother || (cues.misses && !cues.cancels && cues.books)) return 'reschedule';
-		return cues.attends && !cues.cancels && !givesUp ? 'confirm' : 'cancel';
+		return cues.attends && !cues.cancels && cues.holds ? 'confirm' : 'cancel';
 	}
 	if (cues.adds) return 'book';
 	if (cues.asksOwn) return 'my_appointment';
@@ -41,6 +41,6 @@ export function schedulingIntent(cues, { wanted, mentions }) {
 	if (hasOld && (cues.seeksOther || (namesNew && (givesUp || cues.unable)))) return 'reschedule';
 	if (cues.unable && !namesNew && !cues.books) return cues.seeksOther ? 'reschedule' : 'cancel';
 	if (cues.books) return 'book';
-	if (cues.seeksOther) return 'reschedule';
+	if (cues.seeksOther && !namesNew) return 'reschedule';
 	return cues.holds ? 'confirm' : undefined;
 }

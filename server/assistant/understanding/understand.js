@@ -4,6 +4,7 @@ import { readIntent } from './intent.js';
 import { readName } from './name.js';
 import { readHealth } from './safety.js';
 import { readCues } from './scheduling.js';
+import { withSecondOpinion } from './second-opinion.js';
 import { has, hide } from './text/phrases.js';
 import { tokenize } from './text/tokens.js';
 import { readTime } from './time/wish.js';
@@ -53,11 +54,13 @@ export function understand({ text, now, expecting, offered }) {
 		mode: readMode(tokens),
 	};
 	const health = readHealth(tokens);
-	const { intent, choice, chosenBy } = health ? { intent: health } : readIntent(message);
+	const ruled = health ? { intent: health } : readIntent(message);
+	const { intent, choice, chosenBy, unsure } = withSecondOpinion(ruled, message);
 	return withoutEmpty({
 		intent,
 		choice,
 		chosenBy,
+		unsure,
 		name: message.name,
 		...timeFields(message.time, intent, cues),
 		mode: message.mode,

@@ -9,6 +9,11 @@ const RANGES = [
 	['<minute>', 0, 59],
 	['<military>', 100, 2359],
 	['<year>', 2000, 2099],
+	['<many>', 6, 300],
+	['<lowOxygen>', 40, 89],
+	['<dangerousSugar>', 15, 50],
+	['<dangerousSugar>', 400, 1500],
+	['<dangerousPressure>', 190, 300],
 	['<number>', 0, Infinity],
 ];
 

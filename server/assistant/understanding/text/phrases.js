@@ -104,18 +104,21 @@ export function has(name, tokens) {
 	return tokens.some((_, at) => reach(name, tokens, at) > at);
 }
 
-/** True when the tokens are nothing but phrases of these lists. */
-export function consistsOf(names, tokens) {
-	const covered = scan(names, tokens).reduce((sum, { start, end }) => sum + end - start, 0);
-	return covered === tokens.length;
+/** How many of the tokens no phrase of these lists covers. */
+export function wordsBeyond(names, tokens) {
+	return scan(names, tokens).reduce((left, { start, end }) => left - (end - start), tokens.length);
 }
 
-/** The same tokens with the given spans hidden from every later search. */
-export function hide(tokens, spans) {
+export function consistsOf(names, tokens) {
+	return wordsBeyond(names, tokens) === 0;
+}
+
+/** The same tokens with the given spans hidden from later searches, or left with one `form`. */
+export function hide(tokens, spans, form) {
 	if (!spans.length) return tokens;
 	const result = [...tokens];
 	for (const { start, end } of spans) {
-		for (let at = start; at < end; at++) result[at] = { ...tokens[at], forms: [] };
+		for (let at = start; at < end; at++) result[at] = { ...tokens[at], forms: form ? [form] : [] };
 	}
 	return result;
 }

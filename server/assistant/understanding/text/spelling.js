@@ -1,7 +1,8 @@
 import { once } from './once.js';
-import { tableOf, vocabularyForms } from './vocabulary.js';
+import { entriesOf, tableOf, vocabularyForms } from './vocabulary.js';
 
-const SHORTEST_TYPO = 5;
+const SHORTEST_TYPO = 4;
+const SHORTEST_FREE_TYPO = 8;
 const LONGEST_WORD = 24;
 const SHORTEST_STEM = 4;
 const LETTERS = 'abcdefgijklmnoprstuxy';
@@ -27,7 +28,7 @@ export function soundOf(word) {
 			if (letters !== 'c') return SOUND_OF[letters];
 			return /[ei]/.test(word[at + 1] ?? '') ? 's' : 'k';
 		})
-		.replace(/(.)\1+/g, '$1');
+		.replace(/([^r])\1+|(r)r(?![aeiou])/g, '$1$2');
 }
 
 const dictionary = once(() => {
@@ -41,7 +42,8 @@ const dictionary = once(() => {
 		const sound = soundOf(letters);
 		if (!bySound.has(sound)) bySound.set(sound, letters);
 	}
-	return { wordBySound, stemBySound, shorthand: tableOf('shorthandTable') };
+	const everydayBySound = new Map(entriesOf('everyday').map((word) => [soundOf(word), word]));
+	return { wordBySound, stemBySound, everydayBySound, shorthand: tableOf('shorthandTable') };
 });
 
 /** The word itself and each `stem*` and `*ending` of the vocabulary that it fits. */
@@ -85,16 +87,21 @@ function* slipsOf(word, sound) {
 	}
 	for (let at = 1; at < word.length; at++) {
 		const [before, after] = [word.slice(0, at), word.slice(at + 1)];
-		if (word.length > SHORTEST_TYPO) yield soundOf(before + after);
+		yield soundOf(before + after);
 		for (const letter of neighboursOf(word[at])) yield soundOf(before + letter + after);
 	}
 }
 
 function byTypo(word, sound) {
 	if (word.length < SHORTEST_TYPO) return undefined;
-	const { wordBySound } = dictionary();
+	const { wordBySound, everydayBySound } = dictionary();
+	// A short word is one slip away from too many others, so it has only a few targets.
+	const targets = word.length < SHORTEST_FREE_TYPO ? everydayBySound : wordBySound;
 	for (const slip of slipsOf(word, sound)) {
-		if (wordBySound.has(slip)) return wordBySound.get(slip);
+		// Two words that differ only at the end are forms of one verb or noun, not a slip.
+		const isInflection = slip.slice(0, sound.length - 2) === sound.slice(0, -2);
+		const found = (isInflection ? everydayBySound : targets).get(slip);
+		if (found) return found;
 	}
 }
 
@@ -103,11 +110,13 @@ export function respell(word) {
 	const { wordBySound, shorthand } = dictionary();
 	const expansion = shorthand.get(word);
 	if (expansion) return expansion;
-	if (word.length > LONGEST_WORD || vocabularyForms().has(word)) return word;
+	if (word.length > LONGEST_WORD || isKnown(word)) return word;
 	const sound = soundOf(word);
 	return (
 		shorthand.get(word.replace(/(.)\1+/g, '$1')) ??
 		wordBySound.get(sound) ??
-		(isKnown(word) ? word : (byStemSound(sound) ?? byTypo(word, sound) ?? word))
+		byStemSound(sound) ??
+		byTypo(word, sound) ??
+		word
 	);
 }

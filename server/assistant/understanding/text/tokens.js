@@ -10,7 +10,7 @@ const PIECE = new RegExp(
 		/(?<meridiem>(?<![\p{L}\p{M}])[ap](?:\. ?| )?m\b\.?)(?![\p{L}\p{M}])/,
 		/(?<ordinal>\d\d?)(?:[°ºª]|(?:er[oa]?|r[oa]|d[oa]|t[oa]|v[oa]|m[oa])\b)/,
 		/(?<digits>\d+)[\ufe0f\u20e3]*/,
-		/(?<letters>\p{L}[\p{L}\p{M}]*)/,
+		/(?<letters>\p{L}(?:[\p{L}\p{M}]|['’](?=\p{L}))*)/,
 		/(?<dash>(?<=[\dm] ?)[-–](?= ?\d))/,
 		/(?<stop>[,.;:!¡?¿()\n…]|\s[-–—]\s|\p{Extended_Pictographic})/,
 	]
@@ -29,7 +29,7 @@ function wordsOf({ date, clock, meridiem, ordinal, digits, letters, dash }) {
 	if (meridiem) return [{ word: `${fold(meridiem[0])}m` }];
 	if (dash) return [{ word: 'a' }];
 	if (!letters) return [{ word: ordinal ?? digits, isOrdinal: Boolean(ordinal) }];
-	const typed = fold(letters);
+	const typed = fold(letters).replace(/['’]/g, '');
 	return respell(typed.replace(/(.)\1{2,}/g, '$1$1'))
 		.split(' ')
 		.map((word) => ({ word, typed }));

@@ -8,17 +8,32 @@ const WHOLE_DAY = [[0, MINUTES_PER_DAY]];
 const LATE_AFTERNOON = 16 * 60;
 
 /** Pairs days with their hours: "mañana en la tarde o el viernes temprano" is two groups. */
-export function groupsOf(mentions) {
+export function groupsOf(all) {
+	const availability = all.filter((one) => one.isAvailability);
+	const mentions = all.filter((one) => !one.isAvailability);
 	const groups = [];
-	for (const one of mentions) {
+	mentions.forEach((one, index) => {
 		const group = groups.at(-1);
-		const isFull = group?.day.length && group.hour.length;
-		const narrows = one.kind === 'day' && group?.day.every(({ frame }) => frame) && !one.frame;
-		const isApart = one.link === 'orElse' && group?.[one.kind].length && group.leadsWith === 'hour';
-		if (!group || isApart || (isFull && one.kind === group.leadsWith && !narrows)) {
+		const repeats = group?.day.length && group.hour.length && one.kind === group.leadsWith;
+		const hasPartner = mentions.slice(index + 1).some(({ kind }) => kind !== one.kind);
+		const narrows =
+			one.kind === 'day' &&
+			!isAlternative(one) &&
+			(one.frame || group?.day.every(({ frame }) => frame));
+		if (
+			!group ||
+			(repeats && !narrows && (hasPartner || (one.kind === 'day' && isAlternative(one))))
+		) {
 			groups.push({ leadsWith: one.kind, day: [], hour: [] });
 		}
 		groups.at(-1)[one.kind].push(one);
+	});
+	if (!groups.length && availability.length) groups.push({ day: [], hour: [] });
+	for (const group of groups) {
+		for (const one of availability) {
+			const isSettled = group[one.kind].some((other) => other.clock && !other.isAvailability);
+			if (!isSettled) group[one.kind].push({ ...one, link: undefined });
+		}
 	}
 	return groups;
 }

@@ -4,7 +4,17 @@ import { HOUR_MEANINGS } from './hours.js';
 
 const MEANINGS = { ...DAY_MEANINGS, ...HOUR_MEANINGS };
 const LISTS = ['notATime', ...Object.keys(MEANINGS)];
-const BOUNDS = ['boundFrom', 'boundAfter', 'boundBefore', 'boundBy', 'boundUntil'];
+// "Salgo a las 6" and "entro a las 2" state when the patient is free, whatever surrounds them.
+const AVAILABILITY = { freeFrom: 'boundFrom', busyFrom: 'boundBefore' };
+const BOUNDS = [
+	'freeFrom',
+	'busyFrom',
+	'boundFrom',
+	'boundAfter',
+	'boundBefore',
+	'boundBy',
+	'boundUntil',
+];
 const LONGEST_BOUND = 8;
 
 // More than any real wish holds; it keeps the pairing of mentions cheap on a pasted calendar.
@@ -55,7 +65,18 @@ function shareMonths(mentions, tokens, context) {
 function withBound(one, floor, tokens) {
 	for (let start = Math.max(floor, one.start - LONGEST_BOUND); start < one.start; start++) {
 		const bound = BOUNDS.find((list) => reach(list, tokens, start) >= one.start);
-		if (bound) return { ...one, start, bound };
+		const isLeavingDay =
+			one.kind === 'day' &&
+			bound in AVAILABILITY &&
+			!has('returning', tokens.slice(start, one.start));
+		if (isLeavingDay) break;
+		if (bound)
+			return {
+				...one,
+				start,
+				bound: AVAILABILITY[bound] ?? bound,
+				isAvailability: bound in AVAILABILITY,
+			};
 	}
 	const onwards = reach('onwards', tokens, one.end);
 	if (onwards > one.end) return { ...one, end: onwards, bound: 'boundFrom' };

@@ -1,120 +1,125 @@
-import { has, hide, reach, scan } from '../text/phrases.js';
+import { find, has, reach } from '../text/phrases.js';
+import { runsOf } from './runs.js';
 
-const ROLE_OF_CUE = {
-	wanting: 'wanted',
+const ROLE_OF_LEAD = {
 	refusing: 'refused',
 	excepting: 'refused',
 	replacing: 'old',
 	existing: 'old',
+	thatOne: 'old',
 	bygone: 'past',
-	turning: 'wanted',
 };
-const CUES = Object.keys(ROLE_OF_CUE);
-const FURTHEST_LEAD = 5;
-const FURTHEST_TRAIL = 2;
+const ROLE_OF_TRAIL = { refusing: 'refused', existing: 'old', bygone: 'past' };
 
-/** Mentions that follow one another with nothing of substance between share one role. */
-function runsOf(mentions, tokens) {
-	const runs = [];
-	for (const one of mentions) {
-		const run = runs.at(-1);
-		const previous = run?.at(-1);
-		const sameClause = previous && tokens[previous.end - 1].clause === tokens[one.start].clause;
-		const isListed = previous?.list === 'weekdayNamed' && one.list === 'weekdayNamed';
-		const joins =
-			one.link &&
-			one.link !== 'orElse' &&
-			(sameClause || (isListed && one.start === previous.end && tokens[one.start].word !== 'el'));
-		if (joins) run.push(one);
-		else runs.push([one]);
-	}
-	return runs;
-}
+const opensWith = (list, tokens) => reach(list, tokens, 0) > 0;
+const hasKind = (run, kind) => run.mentions.some((one) => one.kind === kind);
+const sharesKind = (run, other) => run.mentions.some(({ kind }) => hasKind(other, kind));
 
-function roleOf(run, { lead, trail, following }, tokens) {
-	const [start, end] = [run[0].start, run.at(-1).end];
-	if (reach('goneBy', tokens, end) > end) return { role: 'past' };
-	if (reach('whenBooked', tokens, end) > end) return { role: 'old' };
-	const leads =
-		lead &&
-		tokens[lead.end - 1].clause === tokens[start].clause &&
-		start - lead.end <= FURTHEST_LEAD;
-	const led = leads ? ROLE_OF_CUE[lead.list] : undefined;
-	if (led && led !== 'wanted') return { role: led };
-	const trails =
-		trail &&
-		tokens[trail.start].clause === tokens[end - 1].clause &&
-		trail.start - end <= FURTHEST_TRAIL;
-	if (!trails || ['excepting', 'replacing', 'turning', 'wanting'].includes(trail.list)) {
+/** A cue between two runs belongs to the first, unless the first has a verb of its own. */
+function roleOf(run, previous, next) {
+	if (opensWith('goneBy', run.after)) return { role: 'past' };
+	if (opensWith('whenBooked', run.after)) return { role: 'old' };
+	if (run.mentions[0].isAvailability) return { role: 'wanted' };
+	const isLeadTaken = run.lead && run.lead === previous?.spent;
+	const isAffirmed = opensWith('affirming', run.after);
+	// "Mañana no llego a las 4" refuses one time, given in two parts.
+	const completes =
+		isLeadTaken &&
+		!isAffirmed &&
+		!run.trail &&
+		run.start - run.lead.end <= 1 &&
+		!sharesKind(run, previous) &&
+		hasKind(run, 'hour');
+	if (completes && !run.mentions[0].bound) return { role: previous.role, start: previous.start };
+	const led = isLeadTaken ? undefined : ROLE_OF_LEAD[run.lead?.list];
+	const trailed = ROLE_OF_TRAIL[run.trail?.list];
+	const leadsNext = run.trail && next?.lead === run.trail && next.start - run.trail.end <= 1;
+	if (led)
+		return { role: led, spent: opensWith('affirming', next?.after ?? []) ? run.trail : undefined };
+	const hasOwnVerb = run.lead?.list === 'wanting' && run.trail?.end - run.trail?.start > 1;
+	if (
+		!trailed ||
+		(hasOwnVerb && leadsNext && sharesKind(run, next) && !opensWith('affirming', next.after))
+	)
 		return { role: 'wanted' };
-	}
-	// In "puedo el lunes no puedo el martes" each verb has its own day.
-	const leadsNext =
-		following &&
-		following[0].start - trail.end <= 1 &&
-		tokens[following[0].start].clause === tokens[trail.start].clause;
-	if (leads && lead.list === 'wanting' && leadsNext) return { role: 'wanted' };
-	return { role: ROLE_OF_CUE[trail.list], spent: trail };
+	return { role: trailed, spent: run.trail };
 }
 
 /** In a move, "del jueves al lunes" is the old time and the new, not a range. */
-function splitMove(run, tokens) {
-	const startsNew = (one, index) =>
-		index > 0 &&
-		one.link !== 'or' &&
-		run.slice(0, index).some(({ kind }) => kind === one.kind) &&
-		has('towards', tokens.slice(run[index - 1].end, one.start + 1));
-	const at = run.findIndex(startsNew);
-	if (at < 0) return run;
-	return run.map((one, index) => ({
-		...one,
-		role: index < at ? 'old' : 'wanted',
-		link: index === at ? undefined : one.link,
-	}));
+function splitAtDestination(run, tokens) {
+	const { mentions } = run;
+	const at = mentions.findIndex(
+		(one, index) =>
+			one.link !== 'or' &&
+			mentions.slice(0, index).some(({ kind }) => kind === one.kind) &&
+			has('towards', tokens.slice(mentions[index - 1].end, one.start + 1)),
+	);
+	if (at < 0) return undefined;
+	const destination = [{ ...mentions[at], link: undefined }, ...mentions.slice(at + 1)];
+	return [
+		{ ...run, mentions: mentions.slice(0, at), role: 'old' },
+		{ ...run, mentions: destination, role: 'wanted', isAskedFor: true },
+	];
 }
 
 function settleMove(runs, tokens) {
-	const first = runs[0];
-	const opening = tokens.slice(Math.max(0, first[0].start - 2), first[0].start + 1);
-	const isOrigin = first[0].role === 'old' || has('movedFrom', opening);
-	if (!isOrigin || first[0].role === 'refused') return runs;
-	const others = runs.slice(1);
-	if (others.some((run) => run[0].role === 'wanted')) {
-		const split = splitMove(first, tokens);
-		return [split === first ? first.map((one) => ({ ...one, role: 'old' })) : split, ...others];
-	}
-	return [splitMove(first, tokens), ...others];
+	const verb = find('moving', tokens).at(-1);
+	const isNew = (run) => run.role === 'wanted' && run.isAskedFor;
+	return runs.flatMap((run, index) => {
+		if (run.role !== 'wanted' && run.role !== 'old') return run;
+		const later = runs.slice(index + 1).filter(isNew);
+		const opening = tokens.slice(Math.max(0, run.start - 2), run.start + 1);
+		const isOrigin =
+			run.role === 'old' ||
+			(!runs.slice(0, index).some(({ role }) => role !== 'past') && has('movedFrom', opening));
+		if (isOrigin)
+			return splitAtDestination(run, tokens) ?? (later.length ? { ...run, role: 'old' } : run);
+		const isReplaced = later.some(
+			(other) => verb && run.end <= verb.start && other.start >= verb.end && sharesKind(run, other),
+		);
+		return isReplaced ? { ...run, role: 'old' } : run;
+	});
 }
 
 /** "El martes, no, perdón, el miércoles": a correction withdraws what it replaces. */
 function withdrawCorrected(mentions, tokens) {
 	return mentions.map((one, index) => {
-		const at = mentions.findIndex(
-			(other, place) => place > index && other.kind === one.kind && other.role === 'wanted',
-		);
-		if (one.role !== 'wanted' || at < 0) return one;
-		const between = tokens.slice(mentions[at - 1].end, mentions[at].start);
-		return has('correction', between) ? { ...one, role: 'past' } : one;
+		const isCorrection = (other, at) =>
+			at > index &&
+			other.kind === one.kind &&
+			other.role === 'wanted' &&
+			(has('correction', tokens.slice(mentions[at - 1].end, other.start)) ||
+				opensWith('preferring', tokens.slice(other.end)));
+		const isWithdrawn = one.role === 'wanted' && !one.isAvailability && mentions.some(isCorrection);
+		return isWithdrawn ? { ...one, role: 'past' } : one;
 	});
 }
 
-/** Marks each mention as `wanted`, `refused`, `old` (the existing appointment) or `past`. */
-export function assignRoles(mentions, tokens, { moves }) {
-	if (!mentions.length) return mentions;
-	const cues = scan(CUES, hide(tokens, mentions));
-	const plain = runsOf(mentions, tokens);
-	let spent;
-	const runs = plain.map((run, index) => {
-		const floor = plain[index - 1]?.at(-1).end ?? 0;
-		const following = plain[index + 1];
-		const before = cues.filter(({ start }) => start >= floor && start < run[0].start);
-		const lead = before.at(-1) === spent ? undefined : before.at(-1);
-		const ceiling = following?.[0].start ?? tokens.length;
-		const trail = cues.find(({ start }) => start >= run.at(-1).end && start < ceiling);
-		const verdict = roleOf(run, { lead, trail, following }, tokens);
-		spent = verdict.spent;
-		return run.map((one) => ({ ...one, role: verdict.role }));
+/** A time told in passing ("el martes es mi cumpleaños") yields to one that is asked for. */
+function setAsidePassing(runs, { moves }) {
+	const asked = runs.filter((run) => run.role === 'wanted' && run.isAskedFor);
+	const asksForDay = asked.some((run) => hasKind(run, 'day'));
+	return runs.flatMap((run) =>
+		run.mentions.map((one) => {
+			const isPassing = run.role === 'wanted' && !run.isAskedFor && !one.isAvailability;
+			if (!isPassing || !asked.length) return { ...one, role: run.role, run: run.start };
+			const stillCounts = one.kind === 'day' ? !asksForDay && !moves : Boolean(one.bound);
+			if (stillCounts) return { ...one, role: 'wanted' };
+			return { ...one, role: moves && one.kind === 'day' ? 'old' : 'past' };
+		}),
+	);
+}
+
+/**
+ * Marks each mention as `wanted`, `refused`, `old` (the existing appointment) or `past` (gone by,
+ * withdrawn or told in passing).
+ */
+export function assignRoles(mentions, tokens, { moves, isChoosing }) {
+	const runs = [];
+	runsOf(mentions, tokens, { isChoosing }).forEach((run, index, all) => {
+		runs.push({ ...run, ...roleOf(run, runs.at(-1), all[index + 1]) });
 	});
-	const settled = moves || runs[0][0].role === 'old' ? settleMove(runs, tokens) : runs;
-	return withdrawCorrected(settled.flat(), tokens);
+	const isMove = moves || runs.some(({ role }) => role === 'old');
+	const settled = isMove ? settleMove(runs, tokens) : runs;
+	return withdrawCorrected(setAsidePassing(settled, { moves }), tokens);
 }

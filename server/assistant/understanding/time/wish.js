@@ -83,6 +83,18 @@ function promoteNewHour(mentions) {
 	return isNew ? [mentions[0], { ...last, role: 'wanted' }] : mentions;
 }
 
+/** "Ni los viernes ni en la mañana" is two refusals; "el viernes en la mañana no" is one. */
+function refusalsIn(mentions) {
+	const refusals = [];
+	for (const one of withRole(mentions, 'refused')) {
+		const last = refusals.at(-1)?.at(-1);
+		const isApart = !last || last.run !== one.run || (one.link === 'or' && last.kind !== one.kind);
+		if (isApart) refusals.push([one]);
+		else refusals.at(-1).push(one);
+	}
+	return refusals;
+}
+
 function wantedSpans(mentions, today) {
 	const wanted = withRole(mentions, 'wanted');
 	const dayMentions = (role) => withRole(mentions, role).filter(({ kind }) => kind === 'day');
@@ -124,7 +136,10 @@ export function readTime(tokens, { now, offered, moves }) {
 	const { day: today, time } = readWallClock(now);
 	const context = { today, time, offered: offered.map(readWallClock) };
 	const found = Number.isNaN(today) ? [] : findMentions(tokens, context);
-	const roled = resolveReferences(assignRoles(found, tokens, { moves }), context);
+	const roled = resolveReferences(
+		assignRoles(found, tokens, { moves, isChoosing: offered.length > 0 }),
+		context,
+	);
 	const mentions = moves ? promoteNewHour(roled) : roled;
 	const wanted = withRole(mentions, 'wanted');
 	const stated = wanted.length ? wanted : withRole(mentions, 'refused');

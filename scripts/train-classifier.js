@@ -1,0 +1,85 @@
+// Trains the classifier behind the message reader on everything under corpus/.
+// The same corpus and vocabulary always give the same model.
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { MODEL_FILE, WEIGHT_STEP } from '#server/assistant/understanding/classifier/classifier';
+import {
+	BUCKETS,
+	CLASSES,
+	featuresOf,
+	probabilitiesOf,
+} from '#server/assistant/understanding/classifier/features';
+import { tokenize } from '#server/assistant/understanding/text/tokens';
+
+const EPOCHS = 30;
+const LEARNING_RATE = 1.5;
+const SHARE_JOINED = 0.5;
+const SHARE_CUT = 0.3;
+const SHARE_OF_WORDS_DROPPED = 0.08;
+const HEALTH = ['emergency', 'clinical'];
+
+function linesIn(folder) {
+	const url = new URL(`../corpus/${folder}/`, import.meta.url);
+	return readdirSync(url)
+		.sort()
+		.flatMap((file) => readFileSync(new URL(file, url), 'utf8').split('\n'))
+		.filter(Boolean);
+}
+
+function readExamples() {
+	const written = linesIn('training').map((line) => line.split('\t'));
+	const labelled = linesIn('batches')
+		.map((line) => JSON.parse(line))
+		.map(({ intent, text }) => [intent, text]);
+	return [...written, ...labelled]
+		.filter(([intent]) => intent !== 'name')
+		.map(([intent, text]) => ({
+			intent: CLASSES.includes(intent) ? intent : 'answer',
+			words: tokenize(text).map(({ word }) => word),
+		}));
+}
+
+// Park and Miller's generator, since Math.random cannot be seeded.
+let seed = 1;
+const random = () => (seed = (seed * 48_271) % 2_147_483_647) / 2_147_483_647;
+const pick = (items) => items[Math.floor(random() * items.length)];
+
+/**
+ * Thins, cuts and joins examples. A health message stays one whatever is written beside it, while
+ * two routine messages together are half of each.
+ */
+function varied({ intent, words }, routine) {
+	const kept = words.filter(() => words.length < 5 || random() > SHARE_OF_WORDS_DROPPED);
+	const isHealth = HEALTH.includes(intent);
+	if (random() < SHARE_JOINED) {
+		const other = pick(routine);
+		const joined = random() < 0.5 ? [...other.words, ...kept] : [...kept, ...other.words];
+		return { words: joined, intents: isHealth ? [intent] : [intent, other.intent] };
+	}
+	if (isHealth || kept.length <= 6 || random() > SHARE_CUT)
+		return { words: kept, intents: [intent] };
+	const start = Math.floor(random() * (kept.length - 3));
+	return { words: kept.slice(start, start + 3 + random() * 5), intents: [intent] };
+}
+
+function train(examples) {
+	const routine = examples.filter(({ intent }) => !HEALTH.includes(intent));
+	const weights = new Float32Array(BUCKETS * CLASSES.length);
+	const steps = EPOCHS * examples.length;
+	for (let step = 0; step < steps; step++) {
+		const { words, intents } = varied(pick(examples), routine);
+		const features = featuresOf(words);
+		const errors = probabilitiesOf(features, weights);
+		for (const intent of intents) errors[CLASSES.indexOf(intent)] -= 1 / intents.length;
+		const rate = LEARNING_RATE * (1 - step / steps);
+		for (const [bucket, value] of features) {
+			const row = bucket * CLASSES.length;
+			for (let at = 0; at < errors.length; at++) weights[row + at] -= rate * errors[at] * value;
+		}
+	}
+	return weights;
+}
+
+const examples = readExamples();
+const toByte = (weight) => Math.max(-127, Math.min(127, Math.round(weight / WEIGHT_STEP)));
+writeFileSync(MODEL_FILE, Int8Array.from(train(examples), toByte));
+console.log(`Trained on ${examples.length} examples.`);

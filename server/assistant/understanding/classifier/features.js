@@ -1,0 +1,76 @@
+import { soundOf } from '../text/spelling.js';
+
+export const BUCKETS = 2 ** 15;
+export const CLASSES = [
+	'emergency',
+	'clinical',
+	'opt_out',
+	'data_rights',
+	'complaint',
+	'human',
+	'reschedule',
+	'cancel',
+	'confirm',
+	'my_appointment',
+	'book',
+	'practice_info',
+	'thanks',
+	'greeting',
+	'other',
+	'answer',
+];
+
+const FNV_OFFSET = 0x811c9dc5;
+const FNV_PRIME = 0x01000193;
+const SHORTEST_GRAM = 3;
+const LONGEST_GRAM = 5;
+const WORD_WEIGHT = 0.25;
+const GRAM_WEIGHT = 0.1;
+
+const mix = (hash, code) => Math.imul(hash ^ code, FNV_PRIME);
+
+function hashOf(text) {
+	let hash = FNV_OFFSET;
+	for (let at = 0; at < text.length; at++) hash = mix(hash, text.charCodeAt(at));
+	return hash;
+}
+
+/**
+ * Hashed words, word pairs and runs of letters, as a map from bucket to weight. They are not scaled
+ * by length, so a telling word counts as much in a long, polite message as in a short one.
+ */
+export function featuresOf(words) {
+	const features = new Map();
+	const add = (hash, weight) => {
+		const bucket = (hash ^ (hash >>> 15)) & (BUCKETS - 1);
+		features.set(bucket, Math.max(weight, features.get(bucket) ?? 0));
+	};
+	const sounds = words.map((word) => (/^\d/.test(word) ? '0' : soundOf(word)));
+	sounds.forEach((sound, index) => {
+		add(hashOf(`=${sound}`), WORD_WEIGHT);
+		add(hashOf(`${sounds[index - 1] ?? '^'} ${sound}`), WORD_WEIGHT);
+		if (index > 1) add(hashOf(`${sounds[index - 2]} _ ${sound}`), GRAM_WEIGHT);
+		const padded = `<${sound}>`;
+		for (let start = 0; start + SHORTEST_GRAM <= padded.length; start++) {
+			let hash = FNV_OFFSET;
+			for (let size = 1; size <= LONGEST_GRAM && start + size <= padded.length; size++) {
+				hash = mix(hash, padded.charCodeAt(start + size - 1));
+				if (size >= SHORTEST_GRAM) add(hash, GRAM_WEIGHT);
+			}
+		}
+	});
+	return features;
+}
+
+/** Softmax regression. `weights` holds one row of classes for each bucket. */
+export function probabilitiesOf(features, weights, scale = 1) {
+	const scores = new Float64Array(CLASSES.length);
+	for (const [bucket, value] of features) {
+		const row = bucket * CLASSES.length;
+		for (let at = 0; at < scores.length; at++) scores[at] += weights[row + at] * value;
+	}
+	const top = Math.max(...scores);
+	const odds = scores.map((score) => Math.exp((score - top) * scale));
+	const total = odds.reduce((sum, odd) => sum + odd);
+	return odds.map((odd) => odd / total);
+}
