@@ -79,7 +79,7 @@ export function DayHours({ weekday, availability, unfolded, onUnfold, onChange, 
 						/>
 						<Button
 							label="Copiar a…"
-							aria-label={`Copiar el ${day} a otros días`}
+							aria-label={`Copiar a otros días el horario del ${day}`}
 							icon="copy-outline"
 							variant="plain"
 							onPress={onCopy}

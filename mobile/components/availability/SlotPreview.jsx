@@ -1,28 +1,25 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { View } from 'react-native';
-import { availabilitySchema } from '#schemas/availability';
-import { previewSlots } from '@/api/availability';
 import { useMe } from '@/hooks/useMe';
-import { useSettled } from '@/hooks/useSettled';
 import { clockTime, formatInstant } from '@/lib/dates';
 import { capitalized } from '@/lib/words';
 import { Card } from '../ui/Card';
 import { FailureNotice } from '../ui/Notice';
 import { Spinner } from '../ui/Spinner';
 import { Text } from '../ui/Text';
+import { useSlotPreview } from './useSlotPreview';
 
-function Slots({ query: { data, error, refetch } }) {
+function Slots({ slots, error, refetch }) {
 	const { timezone } = useMe();
 	if (error) return <FailureNotice error={error} onRetry={refetch} />;
-	if (!data) return null;
-	if (data.items.length === 0) {
+	if (!slots) return null;
+	if (slots.length === 0) {
 		return (
 			<Text className="text-warning">
 				No queda ningún horario libre. Amplía tus horarios o libera tu calendario.
 			</Text>
 		);
 	}
-	return data.items.map(({ start, end }) => (
+	return slots.map(({ start, end }) => (
 		<View key={start} className="flex-row justify-between gap-3">
 			<Text className="shrink">
 				{capitalized(formatInstant(start, timezone, "EEEE d 'de' MMM"))}
@@ -32,17 +29,8 @@ function Slots({ query: { data, error, refetch } }) {
 	));
 }
 
-/** The slots that a patient would be offered with these unsaved hours, from the server's own engine. */
 export function SlotPreview({ availability }) {
-	const settled = useSettled(availability);
-	const usable = availabilitySchema.safeParse(settled).success;
-	const query = useQuery({
-		queryKey: ['slot-preview', settled],
-		queryFn: () => previewSlots(settled),
-		enabled: usable,
-		placeholderData: keepPreviousData,
-		gcTime: 0,
-	});
+	const { usable, isFetching, ...result } = useSlotPreview(availability);
 	return (
 		<Card>
 			<View className="flex-row items-start gap-3">
@@ -56,9 +44,9 @@ export function SlotPreview({ availability }) {
 							: 'Corrige tus horarios para ver las opciones.'}
 					</Text>
 				</View>
-				<View className="w-5">{query.isFetching && <Spinner />}</View>
+				<View className="w-5">{isFetching && <Spinner />}</View>
 			</View>
-			{usable && <Slots query={query} />}
+			{usable && <Slots {...result} />}
 		</Card>
 	);
 }

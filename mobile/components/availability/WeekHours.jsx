@@ -19,7 +19,7 @@ export function WeekHours({ availability, onChange }) {
 
 	return (
 		<View className="gap-3">
-			<View role="radiogroup" aria-label="Horarios comunes" className="flex-row gap-2">
+			<View role="radiogroup" aria-label="Horarios comunes" className="flex-row flex-wrap gap-2">
 				{PRESETS.map((preset) => (
 					<Choice
 						key={preset.label}

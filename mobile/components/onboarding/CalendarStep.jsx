@@ -4,6 +4,7 @@ import { CalendarAccess } from '../calendar/CalendarAccess';
 import { ConnectButton } from '../calendar/ConnectButton';
 import { ConnectedCalendar } from '../calendar/ConnectedCalendar';
 import { Button } from '../ui/Button';
+import { SampleDay } from './SampleDay';
 import { StepFrame } from './StepFrame';
 
 export function CalendarStep({ onBack, onDone }) {
@@ -31,7 +32,10 @@ export function CalendarStep({ onBack, onDone }) {
 					<ConnectButton connecting={connecting} label="Usar otra cuenta" variant="plain" />
 				</>
 			) : (
-				<CalendarAccess />
+				<>
+					<SampleDay />
+					<CalendarAccess />
+				</>
 			)}
 		</StepFrame>
 	);

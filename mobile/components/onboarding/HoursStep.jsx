@@ -1,9 +1,11 @@
 import { useWatch } from 'react-hook-form';
 import { availabilitySchema } from '#schemas/availability';
 import { saveAvailability } from '@/api/availability';
-import { reloadMe } from '@/hooks/useMe';
+import { reloadMe, useMe } from '@/hooks/useMe';
 import { useSubmit } from '@/hooks/useSubmit';
+import { formatInstant } from '@/lib/dates';
 import { AvailabilityFields } from '../availability/AvailabilityFields';
+import { useSlotPreview } from '../availability/useSlotPreview';
 import { Text } from '../ui/Text';
 import { SaveStepButton } from './SaveStepButton';
 import { StepFrame } from './StepFrame';
@@ -14,16 +16,24 @@ async function finishOnboarding(availability) {
 	await reloadMe({ throwOnError: true });
 }
 
+/** The full preview is at the end of a long form, so its first slot stays in sight here. */
+function firstSlotLine(slots, timezone) {
+	if (!slots) return 'Puedes cambiarlos después en Ajustes.';
+	if (slots.length === 0) return 'Así no queda ningún horario libre.';
+	return `Primer horario libre: ${formatInstant(slots[0].start, timezone, 'EEEE d, H:mm')}`;
+}
+
 export function HoursStep({ form, onBack }) {
 	const submission = useSubmit(form, finishOnboarding);
-	const valid = availabilitySchema.safeParse(useWatch({ control: form.control })).success;
+	const { timezone } = useMe();
+	const availability = useWatch({ control: form.control });
+	const { slots } = useSlotPreview(availability);
+	const valid = availabilitySchema.safeParse(availability).success;
 	const footer = (
 		<>
-			{!valid && (
-				<Text variant="secondary" className="text-center">
-					Corrige lo marcado en rojo para terminar.
-				</Text>
-			)}
+			<Text variant="secondary" className="text-center">
+				{valid ? firstSlotLine(slots, timezone) : 'Corrige lo marcado en rojo para terminar.'}
+			</Text>
 			<SaveStepButton label="Terminar" submission={submission} disabled={!valid} />
 		</>
 	);

@@ -24,14 +24,14 @@ function Impact({ patients, futureAppointments }) {
 				icon="trash-outline"
 				tone="danger"
 				title="No se puede deshacer"
-				text={`Se borran tu perfil, tus conversaciones y ${counted(patients, 'paciente')}. Tu link deja de funcionar y soltamos el acceso a tu Google Calendar.`}
+				text={`Se borran tu perfil, tus conversaciones y ${counted(patients, 'paciente')}. Tu link deja de funcionar y retiramos nuestro acceso a tu Google Calendar.`}
 			/>
 			{futureAppointments > 0 && (
 				<Point
 					icon="calendar-outline"
 					tone="danger"
 					title={`Tienes ${counted(futureAppointments, 'cita futura', 'citas futuras')}`}
-					text="Tus pacientes no recibirán aviso ni recordatorios. Si quieres avisarles, cancela antes sus citas desde la Agenda."
+					text="Sus eventos se quedan en tu Google Calendar, pero tus pacientes no recibirán aviso ni recordatorios. Si quieres avisarles, cancela antes sus citas desde la Agenda."
 				/>
 			)}
 			<Point
@@ -60,21 +60,8 @@ export function DeleteAccount() {
 		},
 	});
 	const confirmed = impact.isSuccess && typed.trim().toUpperCase() === WORD;
-	const footer = (
-		<>
-			<FailureNotice error={error} />
-			<Button
-				label="Eliminar mi cuenta"
-				variant="destructive"
-				writes
-				disabled={!confirmed}
-				loading={isPending}
-				onPress={() => mutate()}
-			/>
-		</>
-	);
 	return (
-		<Screen title="Eliminar cuenta" back="/" footer={footer}>
+		<Screen title="Eliminar cuenta" back="/">
 			<QueryState query={impact}>{(counts) => <Impact {...counts} />}</QueryState>
 			<Field label={PROMPT}>
 				<Input
@@ -85,6 +72,15 @@ export function DeleteAccount() {
 					autoCorrect={false}
 				/>
 			</Field>
+			<FailureNotice error={error} />
+			<Button
+				label="Eliminar mi cuenta"
+				variant="destructive"
+				writes
+				disabled={!confirmed}
+				loading={isPending}
+				onPress={() => mutate()}
+			/>
 		</Screen>
 	);
 }

@@ -11,6 +11,8 @@ export function ScrollBody({ className, children }) {
 		<KeyboardAwareScrollView
 			style={{ flex: 1 }}
 			contentContainerStyle={{ flexGrow: 1 }}
+			// In a browser, a page with no control in it must still scroll from the keyboard.
+			tabIndex={Platform.select({ web: 0 })}
 			bottomOffset={KEYBOARD_CLEARANCE}
 			keyboardShouldPersistTaps="handled"
 			keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'none'}
