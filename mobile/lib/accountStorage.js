@@ -6,6 +6,7 @@ const PREFIX = 'citas.account.';
 export const accountStorage = {
 	read: async (name) => JSON.parse(await AsyncStorage.getItem(PREFIX + name)),
 	write: (name, value) => AsyncStorage.setItem(PREFIX + name, JSON.stringify(value)),
+	remove: (name) => AsyncStorage.removeItem(PREFIX + name),
 	async clear() {
 		const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(PREFIX));
 		await Promise.all(keys.map((key) => AsyncStorage.removeItem(key)));

@@ -31,3 +31,9 @@ export async function endSession({ expired = false } = {}) {
 	queryClient.clear();
 	await Promise.all([forgetToken(), accountStorage.clear()]);
 }
+
+/** For whatever else holds an account's data on this phone. */
+export const onSignOut = (forget) =>
+	useSession.subscribe(
+		({ status }, before) => status === 'signedOut' && before.status !== status && forget(),
+	);

@@ -38,8 +38,14 @@ jest.mock('expo-crypto', () => {
 jest.mock('expo-notifications', () => ({
 	AndroidImportance: { HIGH: 6, MAX: 7 },
 	setNotificationHandler: jest.fn(),
+	useLastNotificationResponse: jest.fn(() => null),
+	clearLastNotificationResponse: jest.fn(),
 	setNotificationChannelAsync: jest.fn(),
 	getPermissionsAsync: jest.fn(async () => ({ granted: true, canAskAgain: true })),
 	requestPermissionsAsync: jest.fn(async () => ({ granted: true, canAskAgain: true })),
 	getExpoPushTokenAsync: jest.fn(async () => ({ data: 'ExponentPushToken[phone]' })),
 }));
+
+jest.mock('socket.io-client', () => require('./fakeSocket'));
+jest.mock('expo-file-system', () => require('./fakeFiles'));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));

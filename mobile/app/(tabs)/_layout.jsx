@@ -3,6 +3,8 @@ import { Platform } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { NO_HEADER } from '@/constants/navigation';
 import { palette } from '@/constants/palette';
+import { useAttentionCount } from '@/hooks/useInbox';
+import { usePushTaps } from '@/hooks/usePushTaps';
 import { tapFeedback } from '@/lib/tapFeedback';
 
 const TAB_BAR = {
@@ -20,11 +22,22 @@ const tab = (title, icon) => ({
 	tabBarIcon: ({ focused }) => <Icon name={icon} size={24} tone={focused ? 'accent' : 'muted'} />,
 });
 
+const badge = (count) =>
+	count > 0 && {
+		tabBarBadge: count > 99 ? '99+' : count,
+		tabBarAccessibilityLabel: `Mensajes, ${count} por atender`,
+	};
+
 export default function TabsLayout() {
+	const attentionCount = useAttentionCount();
+	usePushTaps();
 	return (
 		<Tabs screenOptions={TAB_BAR} screenListeners={{ tabPress: tapFeedback }}>
 			<Tabs.Screen name="index" options={tab('Agenda', 'calendar-outline')} />
-			<Tabs.Screen name="inbox" options={tab('Mensajes', 'chatbubbles-outline')} />
+			<Tabs.Screen
+				name="inbox"
+				options={{ ...tab('Mensajes', 'chatbubbles-outline'), ...badge(attentionCount) }}
+			/>
 			<Tabs.Screen name="patients" options={tab('Pacientes', 'people-outline')} />
 			<Tabs.Screen name="settings" options={tab('Ajustes', 'settings-outline')} />
 		</Tabs>

@@ -1,5 +1,1 @@
-import { Screen } from '@/components/ui/Screen';
-
-export default function InboxRoute() {
-	return <Screen title="Mensajes" />;
-}
+export { Inbox as default } from '@/components/inbox/Inbox';

@@ -1,5 +1,1 @@
-import { Screen } from '@/components/ui/Screen';
-
-export default function PatientsRoute() {
-	return <Screen title="Pacientes" />;
-}
+export { Patients as default } from '@/components/patients/Patients';

@@ -4,6 +4,7 @@ import { NO_HEADER, ONBOARDING_STEPS } from '@/constants/navigation';
 import { useMeQuery } from '@/hooks/useMe';
 import { restoreSession, useSession } from '@/stores/session';
 import { Launch } from './Launch';
+import { LiveData } from './LiveData';
 
 /** Offers only the routes of the account's stage; the router leaves a route that stops being offered. */
 export function Gate() {
@@ -20,24 +21,27 @@ export function Gate() {
 	const onboarded = signedIn && me.onboardingStep >= ONBOARDING_STEPS;
 
 	return (
-		<Stack screenOptions={NO_HEADER}>
-			<Stack.Protected guard={!signedIn}>
-				<Stack.Screen name="(auth)" />
-			</Stack.Protected>
-			<Stack.Protected guard={signedIn && !onboarded}>
-				<Stack.Screen name="(onboarding)/onboarding" />
-			</Stack.Protected>
-			<Stack.Protected guard={onboarded && paywallDue}>
-				<Stack.Screen name="(onboarding)/pro" />
-			</Stack.Protected>
-			<Stack.Protected guard={onboarded && !paywallDue}>
-				<Stack.Screen name="(tabs)" />
-				<Stack.Screen name="(details)" />
-				<Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
-			</Stack.Protected>
-			<Stack.Protected guard={signedIn}>
-				<Stack.Screen name="delete-account" />
-			</Stack.Protected>
-		</Stack>
+		<>
+			{onboarded && <LiveData />}
+			<Stack screenOptions={NO_HEADER}>
+				<Stack.Protected guard={!signedIn}>
+					<Stack.Screen name="(auth)" />
+				</Stack.Protected>
+				<Stack.Protected guard={signedIn && !onboarded}>
+					<Stack.Screen name="(onboarding)/onboarding" />
+				</Stack.Protected>
+				<Stack.Protected guard={onboarded && paywallDue}>
+					<Stack.Screen name="(onboarding)/pro" />
+				</Stack.Protected>
+				<Stack.Protected guard={onboarded && !paywallDue}>
+					<Stack.Screen name="(tabs)" />
+					<Stack.Screen name="(details)" />
+					<Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
+				</Stack.Protected>
+				<Stack.Protected guard={signedIn}>
+					<Stack.Screen name="delete-account" />
+				</Stack.Protected>
+			</Stack>
+		</>
 	);
 }

@@ -1,17 +1,18 @@
-import { QueryClientProvider } from '@tanstack/react-query';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { ThemeProvider } from 'expo-router';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { NAVIGATION_THEME } from '@/constants/navigation';
+import { offlineCache } from '@/lib/offlineCache';
 import { queryClient } from '@/lib/queryClient';
 
 export function Providers({ children }) {
 	return (
 		<GestureHandlerRootView style={{ flex: 1 }}>
 			<KeyboardProvider>
-				<QueryClientProvider client={queryClient}>
+				<PersistQueryClientProvider client={queryClient} persistOptions={offlineCache}>
 					<ThemeProvider value={NAVIGATION_THEME}>{children}</ThemeProvider>
-				</QueryClientProvider>
+				</PersistQueryClientProvider>
 			</KeyboardProvider>
 		</GestureHandlerRootView>
 	);

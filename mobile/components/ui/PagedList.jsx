@@ -5,7 +5,10 @@ import { FailureNotice } from './Notice';
 import { QueryState } from './QueryState';
 import { Spinner } from './Spinner';
 
-function ListEnd({ query }) {
+export const loadMore = (query) =>
+	query.hasNextPage && !query.isFetching && !query.isError && query.fetchNextPage();
+
+export function ListEnd({ query }) {
 	if (query.isFetchingNextPage) return <Spinner />;
 	// Being offline already has its banner.
 	if (!query.data || query.error?.code === 'offline') return null;
@@ -36,9 +39,7 @@ export function PagedList({
 			contentContainerClassName="grow gap-3 p-4"
 			keyboardShouldPersistTaps="handled"
 			keyboardDismissMode="on-drag"
-			onEndReached={() =>
-				query.hasNextPage && !query.isFetching && !query.isError && query.fetchNextPage()
-			}
+			onEndReached={() => loadMore(query)}
 			ListEmptyComponent={<QueryState query={query}>{() => empty}</QueryState>}
 			ListFooterComponent={<ListEnd query={query} />}
 			refreshControl={

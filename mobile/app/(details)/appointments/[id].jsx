@@ -1,0 +1,7 @@
+import { useLocalSearchParams } from 'expo-router';
+import { AppointmentDetail } from '@/components/agenda/AppointmentDetail';
+
+export default function AppointmentDetailRoute() {
+	const { id } = useLocalSearchParams();
+	return <AppointmentDetail key={id} id={id} />;
+}

@@ -1,0 +1,6 @@
+export const SENDERS = {
+	patient: 'Paciente',
+	assistant: 'Asistente',
+	professional: 'Tú',
+	system: 'Sistema',
+};

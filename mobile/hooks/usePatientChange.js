@@ -1,0 +1,23 @@
+import { useMutation } from '@tanstack/react-query';
+import { updatePatient } from '@/api/patients';
+import { notifyFailure } from '@/lib/notify';
+import { refresh, refreshAppointments, refreshPatients } from '@/lib/refresh';
+
+export async function savePatient(id, changes) {
+	await updatePatient(id, changes);
+	await Promise.all([
+		refreshPatients(),
+		refreshAppointments(),
+		refresh(['inbox'], ['conversation']),
+	]);
+}
+
+/** For a change made with one tap, which has no form to show a failure in. */
+export function usePatientChange(id) {
+	const change = useMutation({
+		scope: { id },
+		mutationFn: (changes) => savePatient(id, changes),
+		onError: (error, changes) => notifyFailure(error, () => change.mutate(changes)),
+	});
+	return change;
+}

@@ -1,0 +1,2 @@
+// Expo's push service does not reach browsers.
+export function usePushTaps() {}
