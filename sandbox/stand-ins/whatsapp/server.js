@@ -126,6 +126,7 @@ export async function startWhatsApp({ clock, stateDir, secrets, phoneNumberId, d
 		...(await listen()),
 		connect: webhooks.connect,
 		idle: webhooks.idle,
+		isBusy: webhooks.isBusy,
 		forgetTemplates: templates.forget,
 		deliver,
 		sentTo,

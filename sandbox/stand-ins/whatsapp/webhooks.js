@@ -70,6 +70,8 @@ export function createWebhooks({ state, clock, appSecret }) {
 			for (const webhook of undelivered.values()) send(webhook);
 		},
 
+		isBusy: () => inFlight.size > 0,
+
 		async idle() {
 			while (inFlight.size) await Promise.all(inFlight);
 		},

@@ -38,7 +38,8 @@ export const statements = [
 		professional_id uuid not null references professionals on delete cascade,
 		person_id uuid not null references persons,
 		name text,
-		search_name text collate "C" not null default '',
+		-- A tilde sorts after every letter, so patients who have given no name come last.
+		search_name text collate "C" not null default '~',
 		consent_at timestamptz,
 		consent_proof jsonb,
 		no_contact boolean not null default false,
@@ -106,12 +107,13 @@ export const statements = [
 	`create index outbox_by_person on outbox (person_id)`,
 	`create index outbox_by_conversation on outbox (conversation_id)`,
 	`create index outbox_by_professional on outbox (professional_id)`,
+	`create index outbox_by_appointment on outbox (appointment_id) where appointment_id is not null`,
 
 	// Shared by every process. Unlogged, since losing it only forgets a second of pacing.
 	`create unlogged table send_pace (
 		phone_number_id text primary key,
-		replies_at double precision not null,
-		reminders_at double precision not null,
+		replies_at double precision not null default 0,
+		reminders_at double precision not null default 0,
 		paused_until double precision not null default 0
 	)`,
 

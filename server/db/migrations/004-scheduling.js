@@ -55,6 +55,7 @@ export const statements = [
 	`create index appointments_by_start on appointments (professional_id, start_at, id)`,
 	`create index appointments_by_end on appointments (professional_id, end_at)`,
 	`create index appointments_by_patient on appointments (patient_id, start_at)`,
+	`create index appointments_by_event on appointments (calendar_event_id)`,
 	`create unique index appointments_by_request on appointments (professional_id, request_key)`,
 	`create unique index appointments_one_move on appointments (moves_id) where moves_id is not null`,
 	`create index appointments_held on appointments (professional_id) where status = 'held'`,

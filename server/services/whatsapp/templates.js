@@ -7,7 +7,7 @@ const VARIABLE = /\{\{(\w+)\}\}/g;
 // The lengths keep the longest filled body within Meta's 1,024; an empty value is refused.
 const PARAMETERS = {
 	practice: { length: 140, whenEmpty: 'tu consultorio', example: 'Psic. Ana Torres' },
-	when: { length: 80, whenEmpty: 'día acordado', example: 'lunes 11 de enero a las 11:10' },
+	when: { length: 80, whenEmpty: 'día acordado', example: 'lunes 11 de enero a las 11:10 a.m.' },
 	place: { length: 600, whenEmpty: 'Por confirmar', example: 'Presencial, en Av. Reforma 10' },
 };
 
@@ -26,28 +26,29 @@ function utilityTemplate({ name, body, buttons, ttlHours }) {
 }
 
 // Meta reviews the wording, so a change to an approved template needs a new name.
+// `when` ends in "a.m." or "p.m.", whose full stop also ends the sentence.
 export const TEMPLATES = {
 	reminder: utilityTemplate({
 		name: 'cita_recordatorio',
-		body: 'Te recordamos tu cita con {{practice}} el {{when}}.\nModalidad: {{place}}\n\n¿Nos confirmas tu asistencia? Toca un botón, o responde CONFIRMO o CANCELAR.',
+		body: 'Te recordamos tu cita con {{practice}} el {{when}}\nModalidad: {{place}}\n\n¿Nos confirmas tu asistencia? Toca un botón, o responde CONFIRMO o CANCELAR.',
 		buttons: ['Confirmar', 'Cambiar', 'Cancelar'],
 		ttlHours: 2,
 	}),
 	reminderConfirmed: utilityTemplate({
 		name: 'cita_recordatorio_confirmada',
-		body: 'Te recordamos tu cita con {{practice}} el {{when}}.\nModalidad: {{place}}\n\nYa está confirmada, no necesitas responder. Te esperamos.',
+		body: 'Te recordamos tu cita con {{practice}} el {{when}}\nModalidad: {{place}}\n\nYa está confirmada, no necesitas responder. Te esperamos.',
 		buttons: ['Cambiar', 'Cancelar'],
 		ttlHours: 2,
 	}),
 	booked: utilityTemplate({
 		name: 'cita_agendada',
-		body: 'Tu cita con {{practice}} quedó agendada para el {{when}}.\nModalidad: {{place}}\n\nSi no puedes asistir, cámbiala o cancélala aquí.',
+		body: 'Tu cita con {{practice}} quedó agendada para el {{when}}\nModalidad: {{place}}\n\nSi no puedes asistir, cámbiala o cancélala aquí.',
 		buttons: ['Cambiar', 'Cancelar'],
 		ttlHours: 12,
 	}),
 	moved: utilityTemplate({
 		name: 'cita_cambiada',
-		body: 'Tu cita con {{practice}} cambió de horario. Ahora es el {{when}}.\nModalidad: {{place}}\n\nSi no puedes asistir, cámbiala o cancélala aquí.',
+		body: 'Tu cita con {{practice}} cambió de horario. Ahora es el {{when}}\nModalidad: {{place}}\n\nSi no puedes asistir, cámbiala o cancélala aquí.',
 		buttons: ['Cambiar', 'Cancelar'],
 		ttlHours: 12,
 	}),

@@ -1,0 +1,20 @@
+#!/usr/bin/env node
+import { program } from 'commander';
+import { SetupError } from '#server/settings';
+import { addMarketingCommands } from './marketing.js';
+import { addOperatorCommands } from './operator.js';
+import { addSandboxCommand } from './sandbox.js';
+import { addServeCommand } from './serve.js';
+import { addUnderstandCommand } from './understand.js';
+
+program.name('citas').description('A WhatsApp scheduling assistant for health professionals');
+addSandboxCommand(program);
+addServeCommand(program);
+addUnderstandCommand(program);
+addMarketingCommands(program);
+addOperatorCommands(program);
+
+await program.parseAsync().catch((error) => {
+	console.error(error instanceof SetupError ? error.message : error);
+	process.exit(1);
+});

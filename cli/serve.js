@@ -1,0 +1,24 @@
+import { readSettings } from '#server/settings';
+import { untilAskedToStop } from './stopping.js';
+
+async function serve() {
+	const askedToStop = untilAskedToStop();
+	const settings = readSettings(process.env);
+	const { openProduction } = await import('./open.js');
+	const { openPort, startServer } = await import('#server/start');
+
+	const listener = await openPort(settings.host, settings.port);
+	const core = await openProduction(settings);
+	const server = await startServer(core, listener);
+	core.log.info({ port: listener.address().port }, 'ready');
+
+	await askedToStop;
+	await server.close();
+}
+
+export function addServeCommand(program) {
+	program
+		.command('serve')
+		.description('run in production; .env.example lists the settings')
+		.action(serve);
+}

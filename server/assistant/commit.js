@@ -1,0 +1,83 @@
+import { MESSAGE_LENGTH } from '#schemas/message';
+import { raiseAlert } from '#server/alerts/raise';
+import { openHandoff, setFlag } from '#server/conversations/attention';
+import { recordMessage } from '#server/conversations/messages';
+import { postMessage } from '#server/outbox/post';
+import { PATIENT_NOTICE_VERSION } from '#server/pages/patient-notice';
+import { nameColumns } from '#server/patients/names';
+import { fit } from '#server/services/whatsapp/fit';
+import { signed } from '#server/wording/appointment-messages';
+
+// We keep that a file came, never the file.
+const KIND_LABELS = {
+	audio: 'Nota de voz',
+	image: 'Imagen',
+	video: 'Video',
+	document: 'Archivo',
+	sticker: 'Sticker',
+	location: 'Ubicación',
+	contacts: 'Contacto',
+	reaction: 'Reacción',
+	edit: 'Mensaje editado',
+	revoke: 'Eliminó un mensaje',
+	unsupported: 'Mensaje que no se puede mostrar',
+};
+
+export function recordInbound(tx, thread, { id, kind, text, waMessageId, receivedAt }) {
+	return recordMessage(tx, thread, {
+		id,
+		sender: 'patient',
+		kind: kind === 'tap' ? 'text' : kind,
+		text: fit([KIND_LABELS[kind], text].filter(Boolean).join(': '), MESSAGE_LENGTH),
+		waMessageId,
+		createdAt: receivedAt,
+	});
+}
+
+const consentColumns = (tx, { dialogue, notice, message }) => ({
+	consentAt: tx.now,
+	consentProof: JSON.stringify({
+		noticeVersion: PATIENT_NOTICE_VERSION,
+		noticeUrl: notice.url,
+		noticeSentAt: new Date(dialogue.noticeAt),
+		acceptedWith: { messageId: message.id, waMessageId: message.waMessageId, text: message.text },
+	}),
+});
+
+async function savePatient(tx, s, thread, { consent, patient: { name, ...switches } = {} }) {
+	const changes = {
+		...switches,
+		...(name && nameColumns(name)),
+		...(consent && consentColumns(tx, s)),
+	};
+	if (Object.keys(changes).length === 0) return;
+	await tx.db.updateTable('patients').set(changes).where('id', '=', thread.patientId).execute();
+}
+
+function replyContent(practice, { lead, reply: { fixed, ...reply } }, hasOtherPractices) {
+	// The fixed notices stand alone, as long as there is no doubt whose they are.
+	if (fixed && !hasOtherPractices) return reply;
+	const text = [lead, reply.text].filter(Boolean).join('\n\n');
+	return { ...reply, text: text.includes(practice.displayName) ? text : signed(practice, text) };
+}
+
+/** Writes down a finished decision. */
+export async function commitDecision(tx, s, thread, decision, { hasOtherPractices }) {
+	const { conversationId } = thread;
+	const dialogue = { ...s.dialogue, ...decision.dialogue };
+	// A question counts as asked from the moment that its message is queued.
+	if (decision.dialogue?.askedAt) dialogue.askedAt = tx.now.getTime();
+	await tx.db
+		.updateTable('conversations')
+		.set({ dialogue: JSON.stringify(dialogue), phoneNumberId: s.message.phoneNumberId })
+		.where('id', '=', conversationId)
+		.execute();
+	await savePatient(tx, s, thread, decision);
+	if (decision.flag !== undefined) await setFlag(tx, thread, decision.flag);
+	if (decision.handoff) await openHandoff(tx, thread, decision.handoff);
+	if (decision.alert) await raiseAlert(tx, s.practice.id, decision.alert, { conversationId });
+	if (decision.reply) {
+		const content = replyContent(s.practice, decision, hasOtherPractices);
+		await postMessage(tx, thread, { purpose: 'reply', content });
+	}
+}

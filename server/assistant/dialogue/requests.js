@@ -1,0 +1,125 @@
+// What a known patient taps or types while the assistant is live.
+import { LEFT_AS_IS, WELCOME } from '../replies/general.js';
+import * as appointments from './appointments.js';
+import * as booking from './booking.js';
+import {
+	askAgain,
+	factsAskedFor,
+	notUnderstood,
+	showAppointments,
+	staleButton,
+} from './fallbacks.js';
+import { leadWith, tell } from './state.js';
+
+const GOAL_BUTTONS = {
+	slot: (s, goal) => booking.take(s, goal, s.message.tap.start),
+	more: booking.showOthers,
+	instead: appointments.requestMove,
+	in_person: (s, goal) => booking.book(s, { ...goal, mode: 'in_person' }),
+	online: (s, goal) => booking.book(s, { ...goal, mode: 'online' }),
+};
+
+const PLAIN_BUTTONS = {
+	book: (s) => booking.book(s, null),
+	mine: showAppointments,
+	change: (s) => appointments.requestMove(s),
+	cancel: appointments.requestCancel,
+	practice: (s) => askAgain(s),
+	// A second tap on "Acepto".
+	accept: (s) => askAgain(s),
+};
+
+const buttonIn = (table, { action }) => (Object.hasOwn(table, action) ? table[action] : null);
+
+function onTap(s) {
+	const { tap } = s.message;
+	const { goal } = s.dialogue;
+	const forGoal = buttonIn(GOAL_BUTTONS, tap);
+	if (forGoal) return goal && goal.id === tap.subject ? forGoal(s, goal) : staleButton(s);
+	if (tap.subject && tap.action !== 'book') {
+		const appointment = appointments.findShown(s, tap.subject, tap.start);
+		const act = appointment && buttonIn(appointments.ACTIONS, tap);
+		return act ? act(s, appointment) : staleButton(s);
+	}
+	return (buttonIn(PLAIN_BUTTONS, tap) ?? staleButton)(s);
+}
+
+/** The decision, if this message answers the list of slots. */
+function answerAboutSlots(s) {
+	const { reading, dialogue } = s;
+	if (s.asked !== 'slot' || s.crossed || reading.emojiOnly) return null;
+	const { goal, offered } = dialogue;
+	if (reading.intent === 'choose') {
+		const slot = offered[reading.choice - 1];
+		// A day alone never books.
+		const isCertain = reading.chosenBy !== 'day';
+		return isCertain ? booking.take(s, goal, slot) : booking.showDay(s, goal, slot);
+	}
+	if (reading.wish || reading.keeps) return null;
+	const agrees = reading.intent === 'yes' || reading.keyword === 'confirm';
+	if (agrees && !s.interrupted)
+		return offered.length === 1 ? booking.take(s, goal, offered[0]) : askAgain(s);
+	const declines = reading.intent === 'more_options' || (reading.intent === 'no' && !s.interrupted);
+	return declines ? booking.showOthers(s, goal) : null;
+}
+
+const isMidway = (s) => Boolean(s.asked) && s.asked !== 'menu';
+
+function onBook(s) {
+	// A time given in place of a yes or no is a wish to move that appointment.
+	if (s.reading.wish && ['cancel', 'attend'].includes(s.asked)) return appointments.requestMove(s);
+	if (s.asked === 'which' && s.reading.wish) return askAgain(s);
+	const goal = booking.goalUnderWay(s);
+	return booking.book(s, goal?.moving && s.message.hasCode ? null : goal);
+}
+
+function onCancel(s) {
+	const isLeavingBooking = isMidway(s) && s.appointments.length === 0;
+	return isLeavingBooking ? tell({ text: LEFT_AS_IS }) : appointments.requestCancel(s);
+}
+
+/** With no question of ours open, a reminder's is the one being answered. */
+const answersReminder = (s) =>
+	(!s.asked || s.interrupted) && appointments.awaitingConfirmation(s).length > 0;
+
+const onThanks = (s) => (isMidway(s) && !s.interrupted ? askAgain(s) : tell({ text: WELCOME }));
+
+/** A question on the side is answered, and the one that was open is asked again. */
+const aside = (s, decision) => (isMidway(s) ? askAgain(s, decision.reply.text) : decision);
+
+const INTENTS = {
+	book: onBook,
+	more_options: onBook,
+	reschedule: (s) => appointments.requestMove(s),
+	cancel: onCancel,
+	confirm: (s) => (s.asked === 'cancel' ? askAgain(s) : appointments.requestConfirm(s)),
+	my_appointment: (s) => aside(s, showAppointments(s)),
+	practice_info: (s) => aside(s, tell({ text: factsAskedFor(s) })),
+	yes: (s) => (answersReminder(s) ? appointments.requestConfirm(s) : askAgain(s)),
+	no: (s) => (answersReminder(s) ? appointments.requestCancel(s) : tell({ text: LEFT_AS_IS })),
+	greeting: (s) => askAgain(s),
+	name: (s) => askAgain(s),
+	thanks: onThanks,
+};
+
+const MAY_BE_LEAVING = ['other', 'no', 'thanks', 'greeting', 'more_options'];
+const MAY_CARRY_A_WISH = ['other', 'yes', 'no', 'greeting', 'name', 'choose'];
+
+function onText(s) {
+	const { intent, keeps, wish, mode, emojiOnly } = s.reading;
+	if (emojiOnly)
+		return intent === 'other' || ['cancel', 'attend'].includes(s.asked) ? askAgain(s) : {};
+	if (keeps && !wish && MAY_BE_LEAVING.includes(intent)) return tell({ text: LEFT_AS_IS });
+	const answersMode = s.asked === 'mode' && mode && !s.reading.topics;
+	if (answersMode || (wish && MAY_CARRY_A_WISH.includes(intent))) return onBook(s);
+	if (intent in INTENTS) return INTENTS[intent](s);
+	if (s.message.kind === 'tap') return staleButton(s);
+	return s.message.hasCode ? onBook(s) : notUnderstood(s);
+}
+
+export function handleRequest(s) {
+	const answer = appointments.answerAboutAppointment(s) ?? answerAboutSlots(s);
+	if (s.message.tap) return answer ?? onTap(s);
+	const decision = answer ?? onText(s);
+	return s.reading.intent === 'practice_info' ? decision : leadWith(factsAskedFor(s), decision);
+}

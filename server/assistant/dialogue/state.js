@@ -1,0 +1,62 @@
+// The dialogue state, kept with each conversation:
+//   asked, askedAt  the open question, and when we last asked one
+//   question        that question's reply, to repeat it
+//   offered         the starts that it listed, slots or appointments
+//   about           { action, ids, viaReminder }: the appointments that it is about
+//   goal            the booking or move under way: { id, moving, mode, wish, seen }
+//   misses          messages in a row that were not understood
+//   noticeAt        when the privacy notice was given
+//   namedIn         a message from before consent that holds the name, which may not be kept yet
+//   unavailableAt   when we last said that the practice takes no bookings
+//
+// A decision has the changes to that state in `dialogue`, and any of: `reply`, `lead` (words that
+// go before it), `action`, `patient` (changes to the record), `consent`, `handoff`, `flag`, `alert`.
+import { DAY } from '#server/clock';
+
+const NO_QUESTION = { asked: null, question: null, offered: null, about: null };
+const NEVER_STALE = ['consent', 'name'];
+const YES_OR_NO = ['cancel', 'attend'];
+
+export const ask = ({ now }, asked, reply, state) => ({
+	reply,
+	dialogue: { ...NO_QUESTION, asked, askedAt: now, question: reply, ...state },
+});
+
+/** A reply that ends whatever was under way. */
+export const tell = (reply) => ({ reply, dialogue: { ...NO_QUESTION, goal: null } });
+
+export const withoutQuestion = (decision) => ({
+	...decision,
+	dialogue: { ...NO_QUESTION, ...decision.dialogue },
+});
+
+/** `second` after `first`, as one decision with one reply. */
+export const andThen = (first, second) => ({
+	...first,
+	...second,
+	lead: [first.lead, second.lead].filter(Boolean).join('\n\n'),
+	dialogue: { ...first.dialogue, ...second.dialogue },
+});
+
+export const leadWith = (lead, decision) => andThen({ lead }, decision);
+
+/**
+ * The question that this message can be answering. `crossed`: it was written before the question
+ * went out. `interrupted`: something else, such as a reminder, has been sent since, so a bare "sí"
+ * may be about that.
+ */
+export function openQuestion(dialogue, { now, receivedAt, lastSentAt }) {
+	const { asked = null, askedAt } = dialogue;
+	const crossed = Boolean(asked) && receivedAt < askedAt;
+	const interrupted = lastSentAt > askedAt;
+	const isStale =
+		!NEVER_STALE.includes(asked) &&
+		(now - askedAt > DAY || (interrupted && YES_OR_NO.includes(asked)));
+	return { asked: isStale ? null : asked, crossed, interrupted };
+}
+
+const EXPECTING = { slot: 'slot', which: 'slot', cancel: 'yes_no', attend: 'yes_no' };
+
+/** What to tell the reader that we are waiting for. */
+export const expectedBy = ({ asked, crossed }) =>
+	NEVER_STALE.includes(asked) ? asked : (!crossed && EXPECTING[asked]) || null;

@@ -1,0 +1,52 @@
+import { loadPractice, practicesWithCodes } from '#server/accounts/practice';
+import { readWithoutContext } from './reading.js';
+import { possibleCodes, threadContinued, threadNamed, withoutCodes } from './routing.js';
+
+async function threadQuoted(db, threads, quotedId) {
+	if (!quotedId || threads.length < 2) return null;
+	const quoted = await db
+		.selectFrom('messages')
+		.select('conversationId')
+		.where('waMessageId', '=', quotedId)
+		.where(
+			'conversationId',
+			'in',
+			threads.map(({ conversationId }) => conversationId),
+		)
+		.executeTakeFirst();
+	return threads.find(({ conversationId }) => conversationId === quoted?.conversationId);
+}
+
+/**
+ * Resolves the `practice`, if it can be told, and the message's `text` without link codes. With
+ * `answersWhich`, the message only says whose the messages that we are holding are.
+ */
+export async function findPractice(db, message, threads, now) {
+	const { tap } = message;
+	const codes = tap ? [tap.linkCode] : possibleCodes(message.text);
+	const coded = codes.length > 0 ? await practicesWithCodes(db, codes) : [];
+	const known = codes.filter((code) => coded.some(({ linkCode }) => linkCode === code));
+	const found = { text: withoutCodes(message.text, known), hasCode: !tap && known.length > 0 };
+	const inThread = async ({ professionalId }, more) => ({
+		...found,
+		...more,
+		practice: await loadPractice(db, professionalId),
+	});
+
+	if (message.professionalId) return inThread(message);
+	const quoted = !tap && (await threadQuoted(db, threads, message.quotedId));
+	if (quoted) return inThread(quoted);
+	if (known.length > 0) {
+		const practice = coded.find(({ linkCode }) => linkCode === known[0]);
+		return { ...found, practice, answersWhich: message.othersAwait && tap?.action === 'practice' };
+	}
+	// A button of a practice that is gone is for no other.
+	if (tap || threads.length === 0) return found;
+	if (threads.length === 1) return inThread(threads[0]);
+
+	const { keyword, intent } = readWithoutContext(message.text, now);
+	const named = message.othersAwait && intent !== 'emergency' && threadNamed(threads, message.text);
+	if (named) return inThread(named, { answersWhich: true });
+	const continued = threadContinued(threads, { keyword, now });
+	return continued ? inThread(continued) : found;
+}

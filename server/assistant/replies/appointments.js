@@ -1,0 +1,76 @@
+import { placeOf } from '#server/wording/appointment-messages';
+import { capitalised, whenOf } from '#server/wording/dates';
+import { appointmentTapId, tapId } from '#server/wording/taps';
+import { timeChoices } from './booking.js';
+import { bookOption } from './general.js';
+
+const when = (practice, appointment) => whenOf(practice.timezone, appointment.startAt);
+
+const optionsFor = (practice, appointment, titles) =>
+	Object.entries(titles).map(([action, title]) => ({
+		id: appointmentTapId(practice, action, appointment),
+		title,
+	}));
+
+export function standing(practice, appointments) {
+	const [only] = appointments;
+	if (!only) return { text: 'No tienes citas próximas.', options: [bookOption(practice)] };
+	const describe = (appointment) =>
+		`${when(practice, appointment)}${appointment.status === 'confirmed' ? ' (confirmada)' : ''}`;
+	if (appointments.length === 1) {
+		return {
+			text: `Tu cita es el ${describe(only)}\nModalidad: ${placeOf(practice, only.mode)}`,
+			options: optionsFor(practice, only, { change: 'Cambiar cita', cancel: 'Cancelar cita' }),
+		};
+	}
+	const lines = appointments.map((appointment) => `• ${capitalised(describe(appointment))}`);
+	const places = new Set(appointments.map(({ mode }) => placeOf(practice, mode)));
+	const withPlaces =
+		places.size === 1
+			? [...lines, `Modalidad: ${[...places]}`]
+			: lines.map((line, index) => `${line}, ${placeOf(practice, appointments[index].mode)}`);
+	return {
+		text: ['Tus próximas citas:', ...withPlaces].join('\n'),
+		options: [
+			{ id: tapId(practice, 'change'), title: 'Cambiar una' },
+			{ id: tapId(practice, 'cancel'), title: 'Cancelar una' },
+		],
+	};
+}
+
+export const cancelQuestion = (practice, appointment) => ({
+	text: `¿Cancelo tu cita del ${when(practice, appointment)}?`,
+	options: optionsFor(practice, appointment, {
+		cancel_yes: 'Sí, cancelar',
+		keep: 'No, conservarla',
+		change: 'Mejor cambiarla',
+	}),
+});
+
+export const attendQuestion = (practice, appointment) => ({
+	text: `¿Confirmas que asistirás a tu cita del ${when(practice, appointment)}?`,
+	options: optionsFor(practice, appointment, {
+		reminder_confirm: 'Sí, asistiré',
+		reminder_change: 'Cambiar cita',
+		cancel: 'Cancelar cita',
+	}),
+});
+
+const VERBS = { change: 'cambiar', cancel: 'cancelar', confirm: 'confirmar' };
+
+export function whichQuestion(practice, action, appointments) {
+	const starts = appointments.map(({ startAt }) => startAt);
+	const { lines, options } = timeChoices(practice, starts, (_, index) =>
+		appointmentTapId(practice, action, appointments[index]),
+	);
+	const verb = VERBS[action.replace('reminder_', '')];
+	return { text: `¿Cuál cita quieres ${verb}?\n${lines}`, options, listLabel: 'Ver mis citas' };
+}
+
+export const confirmed = (practice, appointment) => ({
+	text: `Gracias, tu cita con ${practice.displayName} del ${when(practice, appointment)} quedó confirmada.`,
+});
+
+export const kept = (practice, appointment) => ({
+	text: `De acuerdo, tu cita del ${when(practice, appointment)} sigue en pie.`,
+});

@@ -1,0 +1,54 @@
+// Pure: whose patient is writing, on a number that serves many practices.
+import { isLinkCode, LINK_CODE_ALPHABET, LINK_CODE_LENGTH } from '#schemas/link-code';
+import { MINUTE } from '#server/clock';
+import { foldName } from '#server/patients/names';
+
+const EXCHANGE_LASTS = 30 * MINUTE;
+// A lookahead, so that a code run into its neighbours is still found.
+const CODE_SHAPE = new RegExp(`(?=([${LINK_CODE_ALPHABET}]{${LINK_CODE_LENGTH}}))`, 'gi');
+
+/** Everything in a text that could be a link code. Only one that exists counts. */
+export const possibleCodes = (text) =>
+	[...new Set([...text.matchAll(CODE_SHAPE)].map(([, code]) => code.toUpperCase()))].filter(
+		isLinkCode,
+	);
+
+/** The code's digits must not be read as a day or an hour. */
+export const withoutCodes = (text, codes) =>
+	codes.reduce(
+		(rest, code) => rest.replace(new RegExp(`(c[oó]digo:?\\s*)?${code}`, 'gi'), ' '),
+		text,
+	);
+
+const latestBy = (threads, field) =>
+	threads.reduce((latest, thread) => (thread[field] > latest[field] ? thread : latest));
+
+/** Among the threads of someone who has several, the one that a message continues, if that is clear. */
+export function threadContinued(threads, { keyword, now }) {
+	const reminding = threads.filter(({ appointments }) =>
+		appointments.some(({ remindedAt }) => remindedAt),
+	);
+	if (['confirm', 'cancel'].includes(keyword) && reminding.length > 0) {
+		return reminding.length === 1 ? reminding[0] : null;
+	}
+	const lastToWrite = latestBy(threads, 'practiceWroteAt');
+	if (['stop', 'start'].includes(keyword)) return lastToWrite;
+
+	const recent = latestBy(threads, 'patientWroteAt');
+	const isOvertaken = lastToWrite !== recent && lastToWrite.practiceWroteAt > recent.patientWroteAt;
+	return now - recent.patientWroteAt < EXCHANGE_LASTS && !isOvertaken ? recent : null;
+}
+
+const wordsOf = (text) => foldName(text).match(/[a-z]{3,}|\d+/g) ?? [];
+const MOST_WORDS_IN_AN_ANSWER = 5;
+
+/** The thread named by a typed answer to "¿para qué consultorio?": its number, or part of its name. */
+export function threadNamed(threads, text) {
+	const place = /^\W*(?:(?:el|la|opci[oó]n|n[uú]mero)\s+)*(\d{1,2})\W*$/i.exec(text);
+	if (place) return threads[place[1] - 1] ?? null;
+	const typed = wordsOf(text);
+	const shared = (thread) =>
+		wordsOf(thread.displayName ?? '').filter((word) => typed.includes(word)).length;
+	const [best, second] = threads.toSorted((one, other) => shared(other) - shared(one));
+	return typed.length <= MOST_WORDS_IN_AN_ANSWER && shared(best) > shared(second) ? best : null;
+}

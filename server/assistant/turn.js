@@ -1,0 +1,90 @@
+import { sql } from 'kysely';
+import { releaseHeld } from '#server/outbox/post';
+import { windowOpenUntil } from '#server/outbox/window';
+import { readTap } from '#server/wording/taps';
+import { askCalendar, changeAppointment, needsCalendar } from './actions.js';
+import { commitDecision, recordInbound } from './commit.js';
+import { decide, resume } from './dialogue/decide.js';
+import { handOff } from './dialogue/fallbacks.js';
+import { findPractice } from './find-practice.js';
+import { buildSituation } from './situation.js';
+import { loadThreads, startThread } from './threads.js';
+import { answerUnplaced, dropExpiredHeld, placeHeld } from './unplaced.js';
+
+// A message that keeps failing goes to the professional; if even that fails, it is stepped over.
+const FAILURES_BEFORE_HANDOFF = 4;
+const FAILURES_BEFORE_SKIPPING = 12;
+
+async function waitingMessages(db, personId) {
+	const { rows } = await sql`
+		select i.*, w.phone_number_id, w.paced_until, w.window_opened_at,
+			exists (select from outbox where person_id = w.id and state = 'held') as has_held_replies
+		from inbound i join persons w on w.id = i.person_id
+		where i.person_id = ${personId} and i.failures < ${FAILURES_BEFORE_SKIPPING}
+		order by i.sent_at, i.seq
+	`.execute(db);
+	return rows;
+}
+
+/** Decides, going to Google as often as that needs. What is left of the action needs a commit. */
+async function deliberate(core, s) {
+	let decision = s.message.failures < FAILURES_BEFORE_HANDOFF ? decide(s) : handOff(s, 'unclear');
+	while (needsCalendar(decision.action)) {
+		const result = await askCalendar(core, s, decision.action);
+		if (result.hold) return { ...decision, action: { ...decision.action, hold: result.hold } };
+		decision = resume(s, decision, result);
+	}
+	return decision;
+}
+
+async function takeTurn(core, inbound) {
+	const now = core.clock.now();
+	const { personId } = inbound;
+	if (inbound.hasHeldReplies && windowOpenUntil(inbound.windowOpenedAt, now)) {
+		await core.transact((tx) => releaseHeld(tx, personId));
+	}
+	const threads = await loadThreads(core.db, personId, now);
+	const { practice, answersWhich, ...words } = await findPractice(core.db, inbound, threads, now);
+	if (!practice) return core.transact((tx) => answerUnplaced(tx, inbound, threads));
+	if (answersWhich) return core.transact((tx) => placeHeld(tx, inbound, practice.id));
+
+	const known = threads.find(({ professionalId }) => professionalId === practice.id);
+	const message = { ...inbound, ...words };
+	const s = await buildSituation(core, { now, practice, message, thread: known, threads });
+	const decision = await deliberate(core, s);
+
+	await core.transact(async (tx) => {
+		// Only one worker can delete the row, even if the queue gave the job to two.
+		const taken = await tx.db.deleteFrom('inbound').where('id', '=', inbound.id).executeTakeFirst();
+		if (taken.numDeletedRows === 0n) return;
+		const { action } = decision;
+		const finished = action
+			? resume(s, decision, { appointment: await changeAppointment(tx, practice, action) })
+			: decision;
+		const thread = known ?? (await startThread(tx, practice.id, inbound));
+		await recordInbound(tx, thread, inbound);
+		const hasOtherPractices = threads.some((other) => other !== known);
+		await commitDecision(tx, s, thread, finished, { hasOtherPractices });
+	});
+}
+
+/** The handler of the 'turns' queue: answers one person's messages, in the order written. */
+export async function takeTurns(core, personId) {
+	for (;;) {
+		const waiting = await waitingMessages(core.db, personId);
+		const held = waiting.filter(({ awaitsPractice }) => awaitsPractice);
+		const next = waiting.find(({ awaitsPractice }) => !awaitsPractice);
+		if (!next) return held.length > 0 && core.transact((tx) => dropExpiredHeld(tx, held));
+		try {
+			await takeTurn(core, { ...next, tap: readTap(next.tapId), othersAwait: held.length > 0 });
+		} catch (error) {
+			await core.db
+				.updateTable('inbound')
+				.set({ failures: next.failures + 1 })
+				.where('id', '=', next.id)
+				.execute();
+			throw error;
+		}
+		if (waiting.length === 1) return;
+	}
+}

@@ -1,0 +1,78 @@
+// A person is one WhatsApp user, known by phone, by user id, or by both.
+import { sql } from 'kysely';
+import { lock } from '#server/db/transaction';
+import { phoneKey } from '#server/services/whatsapp/phone';
+import { mergePersons } from './merge.js';
+
+const columnsOf = ({ waId, userId }) => ({
+	...(waId && { phone: phoneKey(waId), waId }),
+	...(userId && { userId }),
+});
+
+const keysOf = (identity) => {
+	const { waId, ...keys } = columnsOf(identity);
+	return keys;
+};
+
+/** The one person behind any of these identities, merged if we had taken them for several. */
+async function findAsOne(tx, identities) {
+	const keys = identities.flatMap((identity) => Object.entries(keysOf(identity)));
+	for (const value of keys.map(([, key]) => key).sort()) await lock(tx, `person ${value}`);
+	const [person, ...others] = await tx.db
+		.selectFrom('persons')
+		.select('id')
+		.where((eb) => eb.or(keys.map(([column, value]) => eb(column, '=', value))))
+		.orderBy('id')
+		.forUpdate()
+		.execute();
+	for (const other of others) await mergePersons(tx, other.id, person.id);
+	return person;
+}
+
+/** Notes that someone wrote, which opens their 24-hour window, and resolves their id. */
+export async function notePersonWrote(tx, { sender, phoneNumberId, sentAt }) {
+	const values = { ...columnsOf(sender), phoneNumberId, lastWroteAt: tx.now };
+	const touch = (match) =>
+		tx.db
+			.updateTable('persons')
+			.set({ ...values, windowOpenedAt: sql`greatest(window_opened_at, ${sentAt})` })
+			.where((eb) => eb.and(match))
+			.returning('id')
+			.executeTakeFirst();
+	const known = await touch(keysOf(sender));
+	if (known) return known.id;
+
+	const partlyKnown = await findAsOne(tx, [sender]);
+	const person = partlyKnown
+		? await touch(partlyKnown)
+		: await tx.db
+				.insertInto('persons')
+				.values({ ...values, windowOpenedAt: sentAt })
+				.returning('id')
+				.executeTakeFirst();
+	return person.id;
+}
+
+/** Follows someone to a new number, so that their reminders do not go to its next owner. */
+export async function changeIdentity(tx, { previous, current }) {
+	const person = await findAsOne(tx, [previous, current]);
+	if (!person) return;
+	await tx.db
+		.updateTable('persons')
+		.set({ phone: null, waId: null, userId: null, ...columnsOf(current) })
+		.where('id', '=', person.id)
+		.execute();
+}
+
+/** Deletes those of these people with whom we have no business left. */
+export async function forgetStrangers(tx, personIds) {
+	const among = sql`any(${personIds}::uuid[])`;
+	// Locked first, so that the second statement sees a message that arrived meanwhile.
+	await sql`select from persons where id = ${among} order by id for update`.execute(tx.db);
+	await sql`
+		delete from persons w where id = ${among}
+			and not exists (select from patients where person_id = w.id)
+			and not exists (select from outbox where person_id = w.id)
+			and not exists (select from inbound where person_id = w.id and not awaits_practice)
+	`.execute(tx.db);
+}

@@ -1,0 +1,69 @@
+import { patientChangesSchema } from '#schemas/patient';
+import { lineOfText } from '#schemas/text';
+import { loadPractice } from '#server/accounts/practice';
+import { idParams, pageQuery, readPage } from '#server/http/paging';
+import { found, Refusal } from '#server/http/refusal';
+import { countFutureAppointments } from '#server/scheduling/appointment-queries';
+import { erasePatient } from './erasure.js';
+import {
+	exportPatient,
+	matching,
+	presentPatient,
+	selectPatients,
+	updatePatient,
+} from './records.js';
+
+const listQuery = pageQuery.extend({ q: lineOfText(100).optional() });
+const byId = { schema: { params: idParams } };
+
+export async function patientRoutes(app, { core }) {
+	const { db } = core;
+
+	const findPatient = async ({ professionalId, params }) =>
+		found(
+			await selectPatients(db, professionalId).where('p.id', '=', params.id).executeTakeFirst(),
+		);
+
+	async function detail(request) {
+		const patient = await findPatient(request);
+		const count = await countFutureAppointments(db, { patientId: patient.id }, core.clock.now());
+		return { ...presentPatient(patient), futureAppointments: count };
+	}
+
+	app.get('/patients', { schema: { querystring: listQuery } }, async (request) => {
+		const { q, ...page } = request.query;
+		const all = selectPatients(db, request.professionalId);
+		const { rows, next } = await readPage(core, q ? matching(all, q) : all, {
+			...page,
+			by: { searchName: 'p.searchName', id: 'p.id' },
+		});
+		return { items: rows.map(presentPatient), next };
+	});
+
+	app.get('/patients/:id', byId, detail);
+
+	app.patch(
+		'/patients/:id',
+		{ schema: { params: idParams, body: patientChangesSchema } },
+		async (request) => {
+			const patient = await findPatient(request);
+			if (request.body.name && !patient.consentAt) {
+				const message = 'No podemos guardar su nombre hasta que acepte el aviso de privacidad.';
+				throw new Refusal(409, 'no_consent', message, 'name');
+			}
+			await core.transact((tx) => updatePatient(tx, patient, request.body));
+			return detail(request);
+		},
+	);
+
+	app.get('/patients/:id/export', byId, async (request) =>
+		exportPatient(db, await loadPractice(db, request.professionalId), await findPatient(request)),
+	);
+
+	app.delete('/patients/:id', byId, async (request, reply) => {
+		const patient = await findPatient(request);
+		const practice = await loadPractice(db, request.professionalId);
+		await core.transact((tx) => erasePatient(tx, core.keys, practice, patient));
+		return reply.code(204).send();
+	});
+}

@@ -1,0 +1,71 @@
+import { HOUR, later } from '#server/clock';
+import { lockAgenda } from '#server/scheduling/agenda-lock';
+import { futureAppointments } from '#server/scheduling/appointment-queries';
+
+const ROWS_PER_INSERT = 2000;
+
+function jobsFor(tx, offsetsHours, { id, professionalId, startAt }) {
+	return offsetsHours.map((hours) => {
+		const sendAt = later(startAt, -hours * HOUR);
+		const state = sendAt > tx.now ? { status: 'pending' } : { status: 'skipped', reason: 'past' };
+		return { appointmentId: id, professionalId, forStartAt: startAt, sendAt, ...state };
+	});
+}
+
+async function insertJobs(tx, jobs) {
+	for (let from = 0; from < jobs.length; from += ROWS_PER_INSERT) {
+		await tx.db
+			.insertInto('reminders')
+			.values(jobs.slice(from, from + ROWS_PER_INSERT))
+			.execute();
+	}
+	for (const { status, professionalId, sendAt } of jobs) {
+		if (status === 'pending') tx.wakeAt('practices', professionalId, sendAt);
+	}
+}
+
+/** One job for each of the practice's offsets. */
+export const planReminders = (tx, practice, appointment) =>
+	insertJobs(tx, jobsFor(tx, practice.reminderOffsetsHours, appointment));
+
+/** Skips the appointment's pending jobs: all, or those due before `before`. */
+export const skipReminders = (tx, appointmentId, reason, before) =>
+	tx.db
+		.updateTable('reminders')
+		.set({ status: 'skipped', reason })
+		.where('appointmentId', '=', appointmentId)
+		.where('status', '=', 'pending')
+		.$if(Boolean(before), (jobs) => jobs.where('sendAt', '<', before))
+		.execute();
+
+/** Saves new offsets and rebuilds the jobs still to come. Nothing is sent a second time. */
+export async function changeOffsets(tx, professionalId, offsetsHours) {
+	await lockAgenda(tx, professionalId);
+	await tx.db
+		.updateTable('professionals')
+		.set({ reminderOffsetsHours: offsetsHours })
+		.where('id', '=', professionalId)
+		.execute();
+	await tx.db
+		.deleteFrom('reminders')
+		.where('professionalId', '=', professionalId)
+		.where('status', '=', 'pending')
+		.where('messageId', 'is', null)
+		.where('sendAt', '>', tx.now)
+		.execute();
+
+	const ahead = futureAppointments(tx.db, { professionalId }, tx.now);
+	const past = await tx.db
+		.selectFrom('reminders')
+		.select(['appointmentId', 'sendAt'])
+		.where('appointmentId', 'in', ahead.select('id'))
+		.where('sendAt', '<=', tx.now)
+		.execute();
+	const identity = ({ appointmentId, sendAt }) => `${appointmentId} ${sendAt.getTime()}`;
+	const logged = new Set(past.map(identity));
+	const jobs = (await ahead.selectAll().execute()).flatMap((row) => jobsFor(tx, offsetsHours, row));
+	await insertJobs(
+		tx,
+		jobs.filter((job) => !logged.has(identity(job))),
+	);
+}

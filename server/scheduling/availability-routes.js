@@ -1,0 +1,73 @@
+import { z } from 'zod';
+import { AVAILABILITY_LIMITS, availabilitySchema } from '#schemas/availability';
+import { loadPractice } from '#server/accounts/practice';
+import { DAY, MINUTE } from '#server/clock';
+import { findFreeSlots } from './busy-time.js';
+import { chooseOffer } from './offer.js';
+import { conflict, findAppointment } from './professional-changes.js';
+import { toInstant, toZonedIso } from './zone.js';
+
+const slotsQuery = z.object({
+	date: z.iso.date('Escribe la fecha como AAAA-MM-DD.').regex(/^2[01]/, 'El año no es válido.'),
+	appointmentId: z.uuid().optional(),
+});
+
+const availabilityOf = (practice) => ({
+	windows: practice.windows ?? [],
+	...Object.fromEntries(
+		Object.entries(AVAILABILITY_LIMITS).map(([name, { initial }]) => [
+			name,
+			practice[name] ?? initial,
+		]),
+	),
+});
+
+const presentSlots = ({ timezone, slotMinutes }, slots) => ({
+	items: slots.map((start) => ({
+		start: toZonedIso(timezone, start),
+		end: toZonedIso(timezone, start + slotMinutes * MINUTE),
+	})),
+	next: null,
+});
+
+export async function availabilityRoutes(app, { core }) {
+	const { db } = core;
+	const withBody = { schema: { body: availabilitySchema } };
+
+	app.get('/availability', async ({ professionalId }) =>
+		availabilityOf(await loadPractice(db, professionalId)),
+	);
+
+	app.put('/availability', withBody, async ({ professionalId, body }) => {
+		const values = { ...body, windows: JSON.stringify(body.windows) };
+		const saved = await db
+			.insertInto('availability')
+			.values({ professionalId, ...values })
+			.onConflict((existing) => existing.column('professionalId').doUpdateSet(values))
+			.returningAll()
+			.executeTakeFirst();
+		return availabilityOf(saved);
+	});
+
+	app.post('/availability/preview', withBody, async ({ professionalId, body }) => {
+		const saved = await loadPractice(db, professionalId);
+		const practice = { ...saved, ...availabilityOf(saved), ...body };
+		const free = await findFreeSlots(core, practice);
+		return presentSlots(practice, chooseOffer(free, { timezone: practice.timezone }).slots);
+	});
+
+	app.get('/slots', { schema: { querystring: slotsQuery } }, async ({ professionalId, query }) => {
+		const practice = await loadPractice(db, professionalId);
+		const moving =
+			query.appointmentId && (await findAppointment(db, practice, query.appointmentId));
+		if (!practice.windows) throw conflict('onboarding');
+		const midnight = Date.parse(query.date);
+		const within = {
+			from: toInstant(practice.timezone, midnight),
+			to: toInstant(practice.timezone, midnight + DAY) - 1,
+		};
+		const free = await findFreeSlots(core, practice, { moving, within });
+		const others = free.filter((start) => start !== moving?.startAt.getTime());
+		return presentSlots(practice, others);
+	});
+}

@@ -1,0 +1,54 @@
+import { sql } from 'kysely';
+import { withCalendar } from '#server/calendar/connection';
+import { DAY, MINUTE } from '#server/clock';
+import { bookableRange, freeSlots } from './slots.js';
+import { localMidnight, toInstant } from './zone.js';
+
+/** Whole local days and their buffers, since a morning's event shifts the slots that follow it. */
+export function daysAround({ timezone, bufferMinutes }, { from, to }) {
+	const buffer = bufferMinutes * MINUTE;
+	return {
+		from: toInstant(timezone, localMidnight(timezone, from)) - buffer,
+		to: toInstant(timezone, localMidnight(timezone, to) + DAY) + buffer,
+	};
+}
+
+/** A failure throws: an unreadable calendar is never a free one. */
+export const readCalendar = (core, practice, range) =>
+	withCalendar(core, practice, (calendar) => calendar.listBusy(range));
+
+/**
+ * Our appointments and holds, plus the calendar's `events`, less those that we are about to delete.
+ * An appointment that is `moving` does not stand in its own way.
+ */
+export async function busyTime(db, practice, { range, events, moving }) {
+	const { rows } = await sql`
+		select
+			array(
+				select json_build_object(
+					'start', extract(epoch from start_at) * 1000, 'end', extract(epoch from end_at) * 1000
+				)
+				from appointments
+				where professional_id = ${practice.id}
+					and end_at > ${new Date(range.from)} and start_at < ${new Date(range.to)}
+					and status in ('held', 'booked', 'confirmed', 'moved')
+					and coalesce(moves_id, id) is distinct from ${moving?.id ?? null}
+			) as taken,
+			array(
+				select event_id from calendar_tasks
+				where professional_id = ${practice.id} and kind = 'delete'
+			) as leaving
+	`.execute(db);
+	const [{ taken, leaving }] = rows;
+	const ignored = new Set([...leaving, moving?.calendarEventId]);
+	return [...taken, ...events.filter((event) => !ignored.has(event.id))];
+}
+
+/** The free slots of the whole horizon, or `within` a part of it, for one calendar read. */
+export async function findFreeSlots(core, practice, { moving, within } = {}) {
+	const now = core.clock.now();
+	const range = daysAround(practice, within ?? bookableRange(practice, now));
+	const events = await readCalendar(core, practice, range);
+	const busy = await busyTime(core.db, practice, { range, events, moving });
+	return freeSlots(practice, busy, now, within);
+}
