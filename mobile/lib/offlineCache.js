@@ -1,6 +1,7 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { millisecondsInWeek } from 'date-fns/constants';
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
+import { ONBOARDING_STEPS } from '@/constants/navigation';
 import { useSession } from '@/stores/session';
 import { accountStorage } from './accountStorage';
 import { readToken } from './tokenStorage';
@@ -30,6 +31,9 @@ const asStored = ({ state, ...query }) => ({
 		isInvalidated: true,
 	},
 });
+
+// A stored copy would resume Onboarding at a step that the server has since left behind.
+const midOnboarding = (data) => data?.onboardingStep < ONBOARDING_STEPS;
 
 const ownerOf = (token) => digestStringAsync(CryptoDigestAlgorithm.SHA256, token);
 
@@ -65,7 +69,9 @@ export const offlineCache = {
 	}),
 	dehydrateOptions: {
 		shouldDehydrateQuery: ({ queryKey, state }) =>
-			queryKey[0] in KEPT && Date.now() - state.dataUpdatedAt < KEPT_FOR_MS,
+			queryKey[0] in KEPT &&
+			!midOnboarding(state.data) &&
+			Date.now() - state.dataUpdatedAt < KEPT_FOR_MS,
 	},
 	hydrateOptions: { defaultOptions: { queries: { gcTime: KEPT_FOR_MS } } },
 };
