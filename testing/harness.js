@@ -1,80 +1,14 @@
-// Starts a sandbox for a test file, and plays its professionals and patients over HTTP.
-import assert from 'node:assert/strict';
-import { linkText } from '#schemas/link-code';
-import { apiClient, setUpPractice, weekdayHours } from '#sandbox/practice-setup';
+// Starts a sandbox for a test file, with professionals and patients to play in it.
+import { apiClient } from '#sandbox/practice-setup';
 import { startSandbox as start } from '#sandbox/start';
-import { DAY } from '#server/clock';
 import { createLog } from '#server/log';
-import { localMidnight, toInstant } from '#server/scheduling/zone';
+import { playersOn } from './players.js';
 import { createTestDatabase } from './postgres.js';
+
+export { PASSWORD, slotsIn, titlesIn } from './players.js';
 
 /** A Wednesday morning in Mexico City. */
 export const START = '2027-01-06T08:00:00-06:00';
-export const PASSWORD = 'una clave larga';
-
-const PROFILE = {
-	displayName: 'Psic. Ana Torres',
-	specialty: 'psychology',
-	modes: ['in_person'],
-	address: 'Av. Reforma 10, CDMX',
-	timezone: 'America/Mexico_City',
-};
-
-const AVAILABILITY = {
-	windows: weekdayHours(['09:00', '14:00'], ['16:00', '20:00']),
-	slotMinutes: 50,
-	bufferMinutes: 10,
-};
-
-export const slotsIn = (message) => message.options.filter(({ title }) => /\d:\d\d/.test(title));
-
-export const titlesIn = (message) => message.options.map(({ title }) => title);
-
-function playPatient(world, from) {
-	const act = async (action) =>
-		(await world.api.post('/sandbox/whatsapp/inbound', { from, ...action })).replies;
-	const received = () => world.standIns.whatsapp.sentTo(from);
-
-	function only(replies) {
-		assert.equal(replies.length, 1, `expected one reply, got ${JSON.stringify(replies)}`);
-		return replies[0];
-	}
-
-	/** The newest option with this title, or that matches this pattern. */
-	function option(title) {
-		const matches = (one) => (title.test ? title.test(one.title) : one.title === title);
-		const found = received().findLast(({ options }) => options.some(matches));
-		assert.ok(found, `no option ${title} in ${JSON.stringify(received().at(-1))}`);
-		return found.options.find(matches);
-	}
-
-	const patient = {
-		from,
-		received,
-		option,
-		/** `{ text }`, `{ tap }` or `{ media }`; resolves every reply. */
-		act,
-		/** These expect exactly one reply, and resolve it. `tap` takes a title, a pattern or an option. */
-		say: async (text) => only(await act({ text })),
-		tap: async (what) => only(await act({ tap: (what.id ? what : option(what)).id })),
-
-		/** From the link to the first question after the name. */
-		async join(practice, name = 'Luis Pérez') {
-			await patient.say(practice.linkText);
-			await patient.tap('Acepto');
-			return patient.say(name);
-		},
-
-		/** Books the first slot that `wish` gets, or that matches `slot`, and resolves the appointment. */
-		async book(practice, wish = 'quiero una cita el lunes', slot = /\d:\d\d/) {
-			const before = new Set((await practice.appointments()).map(({ id }) => id));
-			await patient.say(`${wish} ${practice.me.linkCode}`);
-			assert.match((await patient.tap(slot)).text, /agendada/);
-			return (await practice.appointments()).find(({ id }) => !before.has(id));
-		},
-	};
-	return patient;
-}
 
 /**
  * The sandbox (`url`, `core`, `app`, `clock`, `standIns`, `settle`, `close`) with ways to drive it.
@@ -88,63 +22,20 @@ export async function startSandbox({ now = START, ...options } = {}) {
 		now: Date.parse(now),
 		...options,
 	});
-	const { url, clock, standIns } = sandbox;
-	let count = 0;
+	const api = apiClient(sandbox.url);
+	const write = async (action) => (await api.post('/sandbox/whatsapp/inbound', action)).replies;
+	const moveClockTo = (instant) =>
+		api.post('/sandbox/clock', { now: new Date(instant).toISOString() });
 
-	const world = {
+	return {
 		...sandbox,
-		api: apiClient(url),
-
-		moveClockTo: (instant) =>
-			world.api.post('/sandbox/clock', { now: new Date(instant).toISOString() }),
-		advance: (milliseconds) => world.moveClockTo(clock.now() + milliseconds),
-
-		/** The instant of a local "HH:mm" on the next such weekday (0 is Sunday) after today. */
-		next(weekday, time, timezone = PROFILE.timezone) {
-			const today = localMidnight(timezone, clock.now());
-			const days = (weekday - new Date(today).getUTCDay() + 7) % 7 || 7;
-			return toInstant(timezone, today + days * DAY + Date.parse(`1970-01-01T${time}Z`));
-		},
-
-		/** A live practice. Pass false for `profile`, `account`, `availability` or `pro` to skip that step. */
-		async practice({ profile, availability, pro = 'yearly', email, ...rest } = {}) {
-			const number = ++count;
-			const signIn = { email: email ?? `profesional${number}@example.com`, password: PASSWORD };
-			const { account = `agenda${number}@example.com` } = rest;
-			const { token } = await world.api.post('/auth/signup', signIn);
-			const api = apiClient(url, token);
-			const device = `ExponentPushToken[phone-${number}]`;
-			await api.post('/devices', { token: device });
-			const me = await setUpPractice(api, standIns.google, {
-				profile: profile !== false && { ...PROFILE, ...profile },
-				availability: availability !== false && { ...AVAILABILITY, ...availability },
-				account,
-				pro,
-			});
-			await sandbox.settle();
-			const list = async (path) => (await api.get(path)).items;
-			return {
-				...signIn,
-				id: me.id,
-				token,
-				api,
-				me,
-				account,
-				linkText: linkText(me.linkCode),
-				appointments: () => list('/appointments?limit=500'),
-				conversations: () => list('/conversations'),
-				patients: () => list('/patients'),
-				events: async () => (await world.api.get(`/sandbox/google/${account}/events`)).items,
-				pushes: () => standIns.push.sent().filter(({ to }) => to === device),
-			};
-		},
-
-		patient: (from = `52155${String(++count).padStart(8, '0')}`) => playPatient(world, from),
-
+		...playersOn({ ...sandbox, pro: 'yearly', write }),
+		api,
+		moveClockTo,
+		advance: (milliseconds) => moveClockTo(sandbox.clock.now() + milliseconds),
 		async close() {
 			await sandbox.close();
 			await database?.drop();
 		},
 	};
-	return world;
 }

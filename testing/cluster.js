@@ -1,0 +1,105 @@
+// Real `citas serve` processes on one PostgreSQL database, against stand-ins in this process.
+import { openHome, sandboxEnvironment } from '#sandbox/home';
+import { standInsFor } from '#sandbox/start';
+import { createLog } from '#server/log';
+import { startCitas } from './command.js';
+import { playersOn } from './players.js';
+import { freePort } from './ports.js';
+import { createTestDatabase } from './postgres.js';
+import { until } from './until.js';
+
+// A reply that waits only for its pace or a first retry counts as work in hand.
+const WORK_IN_HAND = `
+	select exists (select from pgboss.job where state <= 'active') or exists (
+		select from timers
+		where due_at <= now() or (queue in ('turns', 'replies') and due_at <= now() + interval '7 s')
+	) as busy`;
+
+/** One of the cluster's processes. It keeps its port from one life to the next. */
+function createServer(port, environment) {
+	const url = `http://127.0.0.1:${port}`;
+	const lives = [];
+	let isUp = false;
+
+	async function start() {
+		lives.push(startCitas(['serve'], { environment: { ...environment, PORT: port } }));
+		await lives.at(-1).untilHealthy(url);
+		isUp = true;
+	}
+
+	async function stop(signal) {
+		isUp = false;
+		return lives.at(-1)?.stop(signal);
+	}
+
+	return {
+		url,
+		start,
+		/** With SIGTERM, or the signal given. Resolves `{ code, signal, output }`. */
+		stop,
+		kill: () => stop('SIGKILL'),
+		isUp: () => isUp && lives.at(-1).isRunning(),
+		pid: () => lives.at(-1).pid,
+		log: () => lives.map((life) => life.output()).join(''),
+	};
+}
+
+/**
+ * Starts `processes` servers together on a new database of the PostgreSQL server at `postgresUrl`
+ * (TEST_DATABASE_URL by default). `environment` overrides settings. The clock is the real one.
+ * Webhooks go to the live servers in turn; the players' API calls go to the first.
+ */
+export async function startCluster({ processes = 2, environment, postgresUrl } = {}) {
+	const database = await createTestDatabase(postgresUrl);
+	const home = await openHome({ databaseUrl: database.url, log: createLog('silent') });
+	const standIns = await standInsFor(home);
+	const engine = await home.openEngine();
+	const query = async (text, values) => (await engine.executeSql(text, values)).rows;
+
+	const ports = await Promise.all(Array.from({ length: processes }, freePort));
+	const url = `http://127.0.0.1:${ports[0]}`;
+	const settings = {
+		...sandboxEnvironment(home.state, { url, standIns }),
+		DATABASE_URL: database.url,
+		LOG_LEVEL: 'warn',
+		...environment,
+	};
+	const servers = ports.map((port) => createServer(port, settings));
+
+	let turn = 0;
+	function nextServer() {
+		const live = servers.filter((server) => server.isUp());
+		return live[turn++ % live.length] ?? servers[0];
+	}
+	standIns.whatsapp.connect(() => `${nextServer().url}/webhooks/whatsapp`);
+
+	async function isIdle() {
+		await standIns.whatsapp.idle();
+		const [{ busy }] = await query(WORK_IN_HAND);
+		return !busy && !standIns.whatsapp.isBusy();
+	}
+	const settle = () => until('the servers to finish their work', isIdle);
+
+	async function write(action) {
+		const before = standIns.whatsapp.sentTo(action.from).length;
+		await standIns.whatsapp.inbound(action);
+		await settle();
+		return standIns.whatsapp.sentTo(action.from).slice(before);
+	}
+
+	async function close() {
+		await Promise.all(servers.map((server) => server.kill()));
+		await Promise.all([standIns.close(), engine.close()]);
+		await database.drop();
+	}
+
+	await Promise.all(servers.map((server) => server.start())).catch(async (error) => {
+		await close();
+		throw error;
+	});
+
+	const stage = { url, clock: home.clock, standIns, settle };
+	// Production honours no paid purchase, only the trial.
+	const players = playersOn({ ...stage, pro: 'monthly', write });
+	return { ...stage, ...players, servers, nextServer, environment: settings, query, close };
+}
