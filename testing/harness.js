@@ -27,9 +27,17 @@ export async function startSandbox({ now = START, ...options } = {}) {
 	const moveClockTo = (instant) =>
 		api.post('/sandbox/clock', { now: new Date(instant).toISOString() });
 
+	const players = playersOn({ ...sandbox, pro: 'yearly', write });
+
 	return {
 		...sandbox,
-		...playersOn({ ...sandbox, pro: 'yearly', write }),
+		...players,
+		/** A new practice, and a patient of it who has been offered slots. */
+		async patientOf(settings) {
+			const [practice, patient] = [await players.practice(settings), players.patient()];
+			await patient.join(practice);
+			return { practice, patient };
+		},
 		api,
 		moveClockTo,
 		advance: (milliseconds) => moveClockTo(sandbox.clock.now() + milliseconds),

@@ -62,8 +62,10 @@ function playPatient({ standIns, write }, from) {
 		/** Books the first slot that `wish` gets, or that matches `slot`, and resolves the appointment. */
 		async book(practice, wish = 'quiero una cita el lunes', slot = /\d:\d\d/) {
 			const before = new Set((await practice.appointments()).map(({ id }) => id));
-			await patient.say(`${wish} ${practice.me.linkCode}`);
-			assert.match((await patient.tap(slot)).text, /agendada/);
+			// A wish for a time that is on offer already books at once.
+			const reply = await patient.say(`${wish} ${practice.me.linkCode}`);
+			const receipt = /agendada/.test(reply.text) ? reply : await patient.tap(slot);
+			assert.match(receipt.text, /agendada/);
 			return (await practice.appointments()).find(({ id }) => !before.has(id));
 		},
 	};

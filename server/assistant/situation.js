@@ -4,10 +4,27 @@ import { patientNoticeUrl } from '#server/pages/patient-notice';
 import { expectedBy, openQuestion } from './dialogue/state.js';
 import { read } from './reading.js';
 
-function readMessage(message, context) {
+const SAYS_NOTHING_ELSE = ['thanks', 'greeting', 'other'];
+
+/**
+ * "Cancélala" is a yes to "¿Cancelo tu cita?" but no yes to "¿Asistirás?". So the message is read
+ * on its own, and its reading as an `answer` stands only where it says nothing else.
+ */
+function readAsAnswer(text, context) {
+	const reading = read(text, context);
+	const { intent: answer } = read(text, { ...context, expecting: 'yes_no' });
+	if (!['yes', 'no'].includes(answer)) return reading;
+	return {
+		...reading,
+		answer,
+		intent: SAYS_NOTHING_ELSE.includes(reading.intent) ? answer : reading.intent,
+	};
+}
+
+function readMessage(message, context, mayBeAnswer) {
 	if (message.tap) return { intent: 'tap' };
-	// A bare link code is a request to book; a voice note or a file with no caption says nothing.
-	return message.text.trim() ? read(message.text, context) : { intent: 'other' };
+	if (!message.text.trim()) return { intent: 'other' };
+	return (mayBeAnswer ? readAsAnswer : read)(message.text, context);
 }
 
 async function nameGivenIn(db, messageId, context) {
@@ -26,11 +43,13 @@ export async function buildSituation(
 ) {
 	const dialogue = thread?.dialogue ?? {};
 	const latest = (timeOf) => Math.max(0, ...threads.map((one) => Number(timeOf(one) ?? 0)));
-	const question = openQuestion(dialogue, {
-		now,
-		receivedAt: message.receivedAt,
-		lastSentAt: latest(({ practiceWroteAt }) => practiceWroteAt),
-	});
+	const appointments = thread?.appointments ?? [];
+	const lastSentAt = latest(({ practiceWroteAt }) => practiceWroteAt);
+	const question = openQuestion(dialogue, { now, receivedAt: message.receivedAt, lastSentAt });
+	const justReminded = appointments.some(
+		({ remindedAt, status }) => remindedAt >= lastSentAt && status !== 'confirmed',
+	);
+	const mayBeAnswer = justReminded || ['cancel', 'attend', 'slot'].includes(question.asked);
 	const context = {
 		timezone: practice.timezone,
 		// "Mañana" counts from when it was written, however late WhatsApp delivers it.
@@ -49,7 +68,8 @@ export async function buildSituation(
 			address: practice.address ?? settings.operatorAddress,
 		},
 		patient: { id: thread?.patientId, name: thread?.name, consentAt: thread?.consentAt },
-		appointments: thread?.appointments ?? [],
+		appointments,
+		justReminded,
 		handoffOpen,
 		silenced: handoffOpen || Boolean(thread?.assistantPaused),
 		throttled: !mayReplyAutomatically(message, now),
@@ -57,7 +77,7 @@ export async function buildSituation(
 		...question,
 		lastAskedAt: latest((one) => one.dialogue.askedAt),
 		message,
-		reading: readMessage(message, context),
+		reading: readMessage(message, context, mayBeAnswer),
 		earlierName: dialogue.namedIn && (await nameGivenIn(db, dialogue.namedIn, context)),
 	};
 }

@@ -22,32 +22,44 @@ async function storeMessage(tx, message) {
 	tx.enqueue('turns', personId);
 }
 
+/** Messages that one person sent together are stored together, before any of them is answered. */
+function bySender(messages) {
+	const groups = new Map();
+	for (const message of messages) {
+		const sender = message.sender.userId ?? message.sender.waId;
+		if (!groups.has(sender)) groups.set(sender, []);
+		groups.get(sender).push(message);
+	}
+	return [...groups.values()];
+}
+
 /**
  * Stores everything in a webhook. One item's failure never stops the others, but it is thrown at
  * the end, so that WhatsApp delivers the batch again.
  */
-export async function takeIn(
-	core,
-	{ messages, statuses, identityChanges, accountEvents, skipped },
-) {
+export async function takeIn(core, { accountEvents, skipped, ...items }) {
 	const { log, keys, settings } = core;
-	const once = (store) => (item) =>
-		core.transact(async (tx) => (await isFirstCopy(tx, keys, item.id)) && store(tx, item));
-	const failures = [];
-	let foreign = 0;
+	// The same Meta app may be subscribed to numbers that are not this service's.
+	const isOurs = ({ phoneNumberId }) => phoneNumberId === settings.whatsappPhoneNumberId;
+	const storeOnce = (group, store) =>
+		core.transact(async (tx) => {
+			for (const item of group) if (await isFirstCopy(tx, keys, item.id)) await store(tx, item);
+		});
 
-	for (const [items, take] of [
-		[identityChanges, once(changeIdentity)],
-		[messages, once(storeMessage)],
-		[statuses, (status) => applyStatus(core, status)],
-	]) {
-		for (const item of items) {
-			// The same Meta app may be subscribed to numbers that are not this service's.
-			if (item.phoneNumberId !== settings.whatsappPhoneNumberId) foreign++;
-			else await take(item).catch((error) => failures.push(error));
-		}
-	}
-	for (const event of accountEvents) log.warn(event, 'news about the WhatsApp account');
+	const steps = [
+		...items.identityChanges
+			.filter(isOurs)
+			.map((change) => () => storeOnce([change], changeIdentity)),
+		...bySender(items.messages.filter(isOurs)).map((group) => () => storeOnce(group, storeMessage)),
+		...items.statuses.filter(isOurs).map((status) => () => applyStatus(core, status)),
+	];
+	const failures = [];
+	for (const step of steps) await step().catch((error) => failures.push(error));
+
+	const foreign = Object.values(items)
+		.flat()
+		.filter((item) => !isOurs(item)).length;
 	if (skipped + foreign > 0) log.warn({ skipped, foreign }, 'webhook items passed over');
+	for (const event of accountEvents) log.warn(event, 'news about the WhatsApp account');
 	if (failures.length > 0) throw failures[0];
 }

@@ -47,5 +47,6 @@ export async function sendDueReminders(tx, practice) {
 		.orderBy('a.id')
 		.orderBy('r.sendAt', 'desc')
 		.execute();
-	for (const job of due) await remind(tx, practice, job);
+	for (const job of due.sort((one, other) => one.startAt - other.startAt))
+		await remind(tx, practice, job);
 }

@@ -25,11 +25,14 @@ async function placeHold(tx, practice, request, calendar) {
 	const { patient, start, mode, source, requestKey, moving } = request;
 	await lockAgenda(tx, practice.id);
 	const earlier = await findByRequest(tx.db, { professionalId: practice.id, requestKey });
-	if (earlier) return { hold: earlier };
+	if (earlier && earlier.status !== 'held') return { hold: earlier };
 
-	const busy = await busyTime(tx.db, practice, { ...calendar, moving });
+	// A hold keeps out our own bookings only: the calendar may have filled since an earlier try.
+	const busy = await busyTime(tx.db, practice, { ...calendar, moving: moving ?? earlier });
 	const problem = slotProblem(practice, busy, tx.now.getTime(), start);
+	if (problem && earlier) await releaseHold(tx, earlier);
 	if (problem) return { problem };
+	if (earlier) return { hold: earlier };
 
 	const hold = await tx.db
 		.insertInto('appointments')

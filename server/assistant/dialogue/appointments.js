@@ -106,12 +106,12 @@ function yesOrNo({ message: { tap }, reading, asked, dialogue }) {
 	// "Confirmo" under "¿Cancelo tu cita?" could mean either thing.
 	if (reading.keyword === 'confirm') return asked === 'attend' ? 'yes' : null;
 	if (reading.keyword === 'cancel') return asked === 'cancel' ? 'yes' : null;
-	if (reading.wish && reading.intent !== 'yes') return null;
-	if (asked === 'cancel' && (reading.keeps || reading.intent === 'confirm')) return 'no';
-	const repeatsIt = reading.intent === { cancel: 'cancel', attend: 'confirm' }[asked];
-	const namesAnother = reading.about && !fitsWindows(reading.about, dialogue.offered[0]);
-	if (namesAnother) return null;
-	return repeatsIt ? 'yes' : { yes: 'yes', no: 'no' }[reading.intent];
+	const { intent, answer, wish, about, keeps } = reading;
+	if (wish || (about && !fitsWindows(about, dialogue.offered[0]))) return null;
+	if (intent === answer) return answer;
+	if (asked === 'attend') return intent === 'confirm' ? 'yes' : null;
+	if (intent === 'cancel') return answer === 'yes' ? 'yes' : null;
+	return keeps || (intent === 'confirm' && answer !== 'yes') ? 'no' : null;
 }
 
 /** The decision, if this message answers an open question about an appointment. */

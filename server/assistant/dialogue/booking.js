@@ -6,7 +6,7 @@ import * as replies from '../replies/booking.js';
 import { modesOffered } from '../replies/general.js';
 import { handOff, staleButton } from './fallbacks.js';
 import { andThen, ask, leadWith, tell, withoutQuestion } from './state.js';
-import { joinWishes, stillAhead, wishForDayOf } from './wish.js';
+import { joinWishes, stillAhead, wishForDayOf, wishForTime } from './wish.js';
 
 const MOST_BOOKED_ALONE = 6;
 
@@ -77,6 +77,9 @@ export const showDay = (s, goal, slot) =>
 		wish: s.reading.wish ?? wishForDayOf(s.practice.timezone, slot),
 		seen: [],
 	});
+
+export const showSlot = (s, goal, slot) =>
+	pursue(s, { ...withMessage(s, goal), wish: wishForTime(slot), seen: [] });
 
 export function take(s, wanted, start) {
 	const goal = s.practice.modes.includes(s.reading.mode)

@@ -1,5 +1,5 @@
 // What a known patient taps or types while the assistant is live.
-import { LEFT_AS_IS, WELCOME } from '../replies/general.js';
+import { LEFT_AS_IS, TO_BE_SURE, WELCOME, WHICH_ONE } from '../replies/general.js';
 import * as appointments from './appointments.js';
 import * as booking from './booking.js';
 import {
@@ -47,20 +47,21 @@ function onTap(s) {
 /** The decision, if this message answers the list of slots. */
 function answerAboutSlots(s) {
 	const { reading, dialogue } = s;
-	if (s.asked !== 'slot' || s.crossed || reading.emojiOnly) return null;
+	if (!(s.asked === 'slot' || s.lapsedOffer) || s.crossed || reading.emojiOnly) return null;
 	const { goal, offered } = dialogue;
 	if (reading.intent === 'choose') {
 		const slot = offered[reading.choice - 1];
 		// A day alone never books.
-		const isCertain = reading.chosenBy !== 'day';
-		return isCertain ? booking.take(s, goal, slot) : booking.showDay(s, goal, slot);
+		if (reading.chosenBy === 'day') return booking.showDay(s, goal, slot);
+		return (s.lapsedOffer ? booking.showSlot : booking.take)(s, goal, slot);
 	}
-	if (reading.wish || reading.keeps) return null;
-	const agrees = reading.intent === 'yes' || reading.keyword === 'confirm';
-	if (agrees && !s.interrupted)
-		return offered.length === 1 ? booking.take(s, goal, offered[0]) : askAgain(s);
-	const declines = reading.intent === 'more_options' || (reading.intent === 'no' && !s.interrupted);
-	return declines ? booking.showOthers(s, goal) : null;
+	if (s.lapsedOffer || reading.wish || reading.keeps) return null;
+	if (reading.intent === 'more_options') return booking.showOthers(s, goal);
+	if (s.interrupted) return null;
+	if (reading.intent === 'no') return booking.showOthers(s, goal);
+	const agrees = reading.answer === 'yes' && ['yes', 'confirm', 'book'].includes(reading.intent);
+	if (!agrees) return null;
+	return offered.length === 1 ? booking.take(s, goal, offered[0]) : askAgain(s, WHICH_ONE);
 }
 
 const isMidway = (s) => Boolean(s.asked) && s.asked !== 'menu';
@@ -78,10 +79,6 @@ function onCancel(s) {
 	return isLeavingBooking ? tell({ text: LEFT_AS_IS }) : appointments.requestCancel(s);
 }
 
-/** With no question of ours open, a reminder's is the one being answered. */
-const answersReminder = (s) =>
-	(!s.asked || s.interrupted) && appointments.awaitingConfirmation(s).length > 0;
-
 const onThanks = (s) => (isMidway(s) && !s.interrupted ? askAgain(s) : tell({ text: WELCOME }));
 
 /** A question on the side is answered, and the one that was open is asked again. */
@@ -92,11 +89,11 @@ const INTENTS = {
 	more_options: onBook,
 	reschedule: (s) => appointments.requestMove(s),
 	cancel: onCancel,
-	confirm: (s) => (s.asked === 'cancel' ? askAgain(s) : appointments.requestConfirm(s)),
+	confirm: (s) => (s.asked === 'cancel' ? askAgain(s, TO_BE_SURE) : appointments.requestConfirm(s)),
 	my_appointment: (s) => aside(s, showAppointments(s)),
 	practice_info: (s) => aside(s, tell({ text: factsAskedFor(s) })),
-	yes: (s) => (answersReminder(s) ? appointments.requestConfirm(s) : askAgain(s)),
-	no: (s) => (answersReminder(s) ? appointments.requestCancel(s) : tell({ text: LEFT_AS_IS })),
+	yes: (s) => (s.justReminded ? appointments.requestConfirm(s) : askAgain(s)),
+	no: (s) => (s.justReminded ? appointments.requestCancel(s) : tell({ text: LEFT_AS_IS })),
 	greeting: (s) => askAgain(s),
 	name: (s) => askAgain(s),
 	thanks: onThanks,

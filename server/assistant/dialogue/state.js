@@ -43,7 +43,7 @@ export const leadWith = (lead, decision) => andThen({ lead }, decision);
 /**
  * The question that this message can be answering. `crossed`: it was written before the question
  * went out. `interrupted`: something else, such as a reminder, has been sent since, so a bare "sí"
- * may be about that.
+ * may be about that. `lapsedOffer`: slots were listed, but too long ago to book one unasked.
  */
 export function openQuestion(dialogue, { now, receivedAt, lastSentAt }) {
 	const { asked = null, askedAt } = dialogue;
@@ -52,11 +52,16 @@ export function openQuestion(dialogue, { now, receivedAt, lastSentAt }) {
 	const isStale =
 		!NEVER_STALE.includes(asked) &&
 		(now - askedAt > DAY || (interrupted && YES_OR_NO.includes(asked)));
-	return { asked: isStale ? null : asked, crossed, interrupted };
+	return {
+		asked: isStale ? null : asked,
+		lapsedOffer: isStale && asked === 'slot',
+		crossed,
+		interrupted,
+	};
 }
 
-const EXPECTING = { slot: 'slot', which: 'slot', cancel: 'yes_no', attend: 'yes_no' };
-
 /** What to tell the reader that we are waiting for. */
-export const expectedBy = ({ asked, crossed }) =>
-	NEVER_STALE.includes(asked) ? asked : (!crossed && EXPECTING[asked]) || null;
+export function expectedBy({ asked, lapsedOffer, crossed }) {
+	if (NEVER_STALE.includes(asked)) return asked;
+	return lapsedOffer || (['slot', 'which'].includes(asked) && !crossed) ? 'slot' : null;
+}

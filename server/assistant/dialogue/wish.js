@@ -1,5 +1,5 @@
 // A wish is `{ windows, namesDay, namesHour, latest }`, with its windows in epoch milliseconds.
-import { DAY } from '#server/clock';
+import { DAY, MINUTE } from '#server/clock';
 import { localMidnight, toInstant } from '#server/scheduling/zone';
 
 export function wishForDayOf(timezone, instant) {
@@ -7,6 +7,12 @@ export function wishForDayOf(timezone, instant) {
 	const window = { from: toInstant(timezone, midnight), to: toInstant(timezone, midnight + DAY) };
 	return { windows: [window], namesDay: true };
 }
+
+export const wishForTime = (instant) => ({
+	windows: [{ from: instant, to: instant + MINUTE }],
+	namesDay: true,
+	namesHour: true,
+});
 
 const wholeDays = (timezone, windows) =>
 	windows.map(({ from, to }) => ({

@@ -6,6 +6,8 @@ export const NOT_UNDERSTOOD = 'Perdón, no te entendí.';
 export const PLEASE_TYPE =
 	'No puedo escuchar audios ni abrir archivos. Por favor escribe tu mensaje o toca una opción.';
 export const STALE_BUTTON = 'Esa opción ya no está vigente.';
+export const TO_BE_SURE = 'Para no equivocarme, responde sí o no.';
+export const WHICH_ONE = 'Solo me falta saber cuál horario prefieres.';
 export const LEFT_AS_IS = 'De acuerdo, no hice ningún cambio.';
 export const WELCOME = 'Con gusto. Aquí estoy si necesitas algo más.';
 
