@@ -12,6 +12,15 @@ const ROOT = path.join(import.meta.dirname, '..');
 const APP = path.join(ROOT, 'mobile');
 const NOT_SOURCE = /^(\.|dist|node_modules$|__tests__$|testing$|ios$|android$)/;
 
+const EXPORT_SETTINGS = {
+	NODE_ENV: 'production',
+	EXPO_OFFLINE: '1',
+	EXPO_NO_TELEMETRY: '1',
+	// This build talks to whichever server hands it out, whatever address is set for a phone.
+	EXPO_NO_DOTENV: '1',
+	EXPO_PUBLIC_API_URL: '',
+};
+
 const target = path.resolve(process.argv[2] ?? path.join(APP, 'dist'));
 const stampIn = (folder) => path.join(folder, 'sources.sha256');
 
@@ -43,7 +52,7 @@ async function exportTo(folder) {
 	const expo = spawn(process.execPath, [cli, 'export', '-p', 'web', '--output-dir', folder], {
 		cwd: APP,
 		stdio: 'inherit',
-		env: { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+		env: { ...process.env, ...EXPORT_SETTINGS },
 	});
 	const stop = () => expo.kill();
 	process.on('SIGTERM', stop).on('SIGINT', stop);

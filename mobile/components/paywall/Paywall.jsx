@@ -35,15 +35,16 @@ export function Paywall({ onActive, onDecline }) {
 		onPress: () => mutate(name),
 	});
 
+	const offer = chosen?.trialDays ? 'Empezar prueba gratis' : 'Suscribirme';
 	const footer = chosen && (
 		<>
 			<FailureNotice
 				title={error?.transient && 'No se pudo contactar a la tienda'}
 				error={error}
-				onRetry={() => mutate(attempt)}
+				onRetry={attempt === 'restore' && (() => mutate(attempt))}
 			/>
 			<Button
-				label={chosen.trialDays ? 'Empezar prueba gratis' : 'Suscribirme'}
+				label={error?.transient && attempt === chosen.id ? 'Reintentar' : offer}
 				{...attemptProps(chosen.id)}
 			/>
 			<Text variant="caption" className="text-center">

@@ -8,6 +8,7 @@ import { Text } from '../ui/Text';
 
 export function LinkCard() {
 	const me = useMe();
+	const [beforeCode, afterCode] = me.link.split(me.linkCode);
 	return (
 		<Card>
 			<View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
@@ -16,8 +17,12 @@ export function LinkCard() {
 				</Text>
 				<Text variant="secondary">{`Código ${me.linkCode}`}</Text>
 			</View>
-			<Text selectable className="rounded-lg bg-background p-3 text-sm text-accent web:break-all">
-				{me.link}
+			<Text selectable variant="caption" className="rounded-lg bg-background p-3 web:break-all">
+				{beforeCode}
+				<Text variant="caption" className="font-semibold text-accent">
+					{me.linkCode}
+				</Text>
+				{afterCode}
 			</Text>
 			<View className="flex-row flex-wrap gap-2">
 				<Button

@@ -22,7 +22,7 @@ export function Settings() {
 	useFocusEffect(useCallback(() => void reloadMe(), []));
 
 	return (
-		<Screen title="Ajustes" inTabs className="gap-5 pt-1">
+		<Screen title="Ajustes" inTabs className="gap-5 pt-2">
 			{!connected && <ReconnectNotice />}
 			{me.assistant.reason !== 'calendar_expired' && <AssistantStatus />}
 			<LinkCard />

@@ -10,7 +10,7 @@ import { ManageSubscriptionButton } from './ManageSubscriptionButton';
 
 export function SubscriptionSettings() {
 	const me = useMe();
-	const { active, inTrial } = me.entitlement;
+	const { active } = me.entitlement;
 	return (
 		<Screen title="Suscripción" back="/settings" inTabs>
 			<Card>
@@ -21,9 +21,7 @@ export function SubscriptionSettings() {
 					tus pacientes siguen aquí aunque termine.
 				</Text>
 			</Card>
-			{(!active || inTrial) && (
-				<Button label="Ver planes" onPress={() => router.push('/paywall')} />
-			)}
+			{!active && <Button label="Ver planes" onPress={() => router.push('/paywall')} />}
 			<ManageSubscriptionButton />
 			<Text variant="caption" className="px-4">
 				Los cambios de plan y la cancelación se hacen en la tienda de tu teléfono.

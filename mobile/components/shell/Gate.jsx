@@ -41,6 +41,9 @@ export function Gate() {
 				<Stack.Protected guard={signedIn}>
 					<Stack.Screen name="delete-account" />
 				</Stack.Protected>
+				<Stack.Protected guard={false}>
+					<Stack.Screen name="[...unknown]" />
+				</Stack.Protected>
 			</Stack>
 		</>
 	);

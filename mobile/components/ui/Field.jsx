@@ -1,9 +1,11 @@
 import { View } from 'react-native';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { Text } from './Text';
 
 export const FIELD_BOX = 'min-h-12 rounded-lg border border-outline bg-background px-3';
 
 export function FieldError({ message }) {
+	useAnnouncement(message);
 	if (!message) return null;
 	return (
 		<Text role="alert" className="text-sm text-danger">

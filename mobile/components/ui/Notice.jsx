@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { classes } from '@/lib/classes';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -33,6 +34,7 @@ export function Notice({ tone = 'accent', icon, title, message, action }) {
 
 /** A failed call's cause, with Retry when trying again could help. Draws nothing without an error. */
 export function FailureNotice({ error, title, onRetry }) {
+	useAnnouncement(error?.message);
 	if (!error) return null;
 	const action = onRetry &&
 		error.transient && { label: 'Reintentar', variant: 'secondary', onPress: () => onRetry() };

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -8,6 +9,7 @@ import { Text } from './Text';
 const ABOVE_TAB_BAR = 72;
 
 function Bubble({ isVisible, text1, props: { retry }, hide, icon, tone }) {
+	useAnnouncement(isVisible && text1);
 	// The library only slides a hidden toast out of sight, where a screen reader would still find it.
 	if (!isVisible) return null;
 	return (
