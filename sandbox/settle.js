@@ -4,6 +4,21 @@ import { nextTimers } from '#server/db/timers';
 // Long enough for WhatsApp's pace for one person, and for the first retries of a refused reply.
 const WAITED_OUT = 7 * SECOND;
 
+/** Callers share a run of `work`, but only one that begins after they called. */
+export function inSharedRounds(work) {
+	let running = Promise.resolve();
+	let next = null;
+	return () => {
+		next ??= running.then(() => {
+			next = null;
+			const round = work();
+			running = round.catch(() => {});
+			return round;
+		});
+		return next;
+	};
+}
+
 /** Returns a function that resolves once the server has no work left that is due. */
 export function createSettle({ core, workers, whatsapp }) {
 	async function catchUp() {
@@ -19,16 +34,5 @@ export function createSettle({ core, workers, whatsapp }) {
 		}
 	}
 
-	// Callers share a round, but only one that begins after they called.
-	let running = Promise.resolve();
-	let next = null;
-	return function settle() {
-		next ??= running.then(() => {
-			next = null;
-			const round = catchUp();
-			running = round.catch(() => {});
-			return round;
-		});
-		return next;
-	};
+	return inSharedRounds(catchUp);
 }

@@ -1,5 +1,6 @@
 // Real `citas serve` processes on one PostgreSQL database, against stand-ins in this process.
 import { openHome, sandboxEnvironment } from '#sandbox/home';
+import { inSharedRounds } from '#sandbox/settle';
 import { standInsFor } from '#sandbox/start';
 import { createLog } from '#server/log';
 import { startCitas } from './command.js';
@@ -14,6 +15,15 @@ const WORK_IN_HAND = `
 		select from timers
 		where due_at <= now() or (queue in ('turns', 'replies') and due_at <= now() + interval '7 s')
 	) as busy`;
+
+// The real clock cannot be moved, so the waits for a status or for Google are cut short instead.
+const END_WAITS = `
+	update outbox set due_at = now() where state in ('pending', 'unknown');
+	update calendar_tasks set due_at = now();
+	update send_pace set paused_until = 0;
+	update timers set due_at = now()`;
+
+const SERVER_NAME = 'citas';
 
 /** One of the cluster's processes. It keeps its port from one life to the next. */
 function createServer(port, environment) {
@@ -61,6 +71,7 @@ export async function startCluster({ processes = 2, environment, postgresUrl } =
 	const settings = {
 		...sandboxEnvironment(home.state, { url, standIns }),
 		DATABASE_URL: database.url,
+		PGAPPNAME: SERVER_NAME,
 		LOG_LEVEL: 'warn',
 		...environment,
 	};
@@ -71,20 +82,32 @@ export async function startCluster({ processes = 2, environment, postgresUrl } =
 		const live = servers.filter((server) => server.isUp());
 		return live[turn++ % live.length] ?? servers[0];
 	}
-	standIns.whatsapp.connect(() => `${nextServer().url}/webhooks/whatsapp`);
+	/** Delivers at once the webhooks that are waiting for a retry. */
+	const redeliver = () => standIns.whatsapp.connect(() => `${nextServer().url}/webhooks/whatsapp`);
+	redeliver();
 
 	async function isIdle() {
 		await standIns.whatsapp.idle();
 		const [{ busy }] = await query(WORK_IN_HAND);
 		return !busy && !standIns.whatsapp.isBusy();
 	}
-	const settle = () => until('the servers to finish their work', isIdle);
+	const settle = inSharedRounds(() => until('the servers to finish their work', isIdle));
 
 	async function write(action) {
 		const before = standIns.whatsapp.sentTo(action.from).length;
 		await standIns.whatsapp.inbound(action);
 		await settle();
 		return standIns.whatsapp.sentTo(action.from).slice(before);
+	}
+
+	async function skipWaits() {
+		await query(END_WAITS);
+		await settle();
+	}
+
+	async function cutConnections() {
+		await query(`select pg_terminate_backend(pid) from pg_stat_activity
+			where datname = current_database() and application_name = '${SERVER_NAME}'`);
 	}
 
 	async function close() {
@@ -101,5 +124,6 @@ export async function startCluster({ processes = 2, environment, postgresUrl } =
 	const stage = { url, clock: home.clock, standIns, settle };
 	// Production honours no paid purchase, only the trial.
 	const players = playersOn({ ...stage, pro: 'monthly', write });
-	return { ...stage, ...players, servers, nextServer, environment: settings, query, close };
+	const controls = { query, redeliver, skipWaits, cutConnections, close };
+	return { ...stage, ...players, ...controls, servers, nextServer, environment: settings };
 }
