@@ -15,6 +15,7 @@ export function createWorker(core, name, { concurrency, run }) {
 	let woken = false;
 	let timersDue = false;
 	let stopped = false;
+	const noteUnreachable = (err) => log.warn({ err, queue: name }, 'queue unreachable');
 
 	async function runJob(job) {
 		const { key } = job.data;
@@ -77,7 +78,7 @@ export function createWorker(core, name, { concurrency, run }) {
 		woken = true;
 		if (stopped) return;
 		pumping ??= pump()
-			.catch((err) => log.warn({ err, queue: name }, 'queue unreachable'))
+			.catch(noteUnreachable)
 			.finally(() => {
 				pumping = null;
 				if (woken) wake();
@@ -99,7 +100,7 @@ export function createWorker(core, name, { concurrency, run }) {
 			stopped = true;
 			await pumping;
 			await Promise.all(running.values());
-			await deleteFinished();
+			await deleteFinished().catch(noteUnreachable);
 		},
 	};
 }

@@ -45,8 +45,10 @@ export function startWorkers(core, handlers) {
 			}
 		},
 		async stop() {
+			// Heartbeats go on until the last job ends, or another process would start it again.
+			await Promise.all(workers.map((worker) => worker.stop()));
 			stopping.abort();
-			await Promise.all([...loops, ...workers.map((worker) => worker.stop())]);
+			await Promise.all(loops);
 		},
 	};
 }
