@@ -6,7 +6,15 @@ import { PHONE, SMALL_PHONE } from './browser.js';
 
 async function settle() {
 	await document.fonts.ready;
-	await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
+	// Toasts fade by script, and one caught halfway would fail on contrast.
+	const STILL_FRAMES = 5;
+	let stillFor = 0;
+	const observer = new MutationObserver(() => (stillFor = 0));
+	observer.observe(document.body, { subtree: true, childList: true, attributes: true });
+	for (let frame = 0; stillFor++ < STILL_FRAMES && frame < 300; frame++) {
+		await new Promise(requestAnimationFrame);
+	}
+	observer.disconnect();
 	const ending = document
 		.getAnimations()
 		.filter(({ effect }) => effect.getTiming().iterations !== Infinity);

@@ -6,7 +6,7 @@ import { endSession, useSession } from '@/stores/session';
 const TIMEOUT_MS = 15_000;
 
 /** A failed call. `message` is Spanish and fit to show; `field` names the input at fault. */
-export class ApiError extends Error {
+class ApiError extends Error {
 	constructor({ code, message, field, status }) {
 		super(message);
 		Object.assign(this, { code, field, status });

@@ -4,7 +4,7 @@ import { fetchMe, updateMe } from '@/api/account';
 import { queryClient } from '@/lib/queryClient';
 import { useSession } from '@/stores/session';
 
-export const ME_KEY = ['me'];
+const ME_KEY = ['me'];
 
 export function useMeQuery() {
 	const signedIn = useSession((session) => session.status === 'signedIn');

@@ -2,7 +2,7 @@ import * as Clipboard from 'expo-clipboard';
 import { Platform, Share } from 'react-native';
 import { notify, notifyFailure } from './notify';
 
-export const invitationText = ({ displayName, link }) =>
+const invitationText = ({ displayName, link }) =>
 	`Hola, ya puedes agendar, cambiar o cancelar tu cita con ${displayName} por WhatsApp, a cualquier hora. Solo abre este link y envía el mensaje: ${link}`;
 
 async function copy(text, confirmation) {
