@@ -12,7 +12,7 @@ import { tokenize } from '#server/assistant/understanding/text/tokens';
 
 const EPOCHS = 30;
 const LEARNING_RATE = 1.5;
-const SHARE_JOINED = 0.5;
+const SHARE_JOINED = { health: 0.1, routine: 0.4 };
 const SHARE_CUT = 0.3;
 const SHARE_OF_WORDS_DROPPED = 0.08;
 const HEALTH = ['emergency', 'clinical'];
@@ -50,7 +50,7 @@ const pick = (items) => items[Math.floor(random() * items.length)];
 function varied({ intent, words }, routine) {
 	const kept = words.filter(() => words.length < 5 || random() > SHARE_OF_WORDS_DROPPED);
 	const isHealth = HEALTH.includes(intent);
-	if (random() < SHARE_JOINED) {
+	if (random() < SHARE_JOINED[isHealth ? 'health' : 'routine']) {
 		const other = pick(routine);
 		const joined = random() < 0.5 ? [...other.words, ...kept] : [...kept, ...other.words];
 		return { words: joined, intents: isHealth ? [intent] : [intent, other.intent] };

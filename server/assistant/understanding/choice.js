@@ -1,9 +1,10 @@
 import { once } from './text/once.js';
 import { consistsOf, find, has, hide, without } from './text/phrases.js';
 import { tableOf } from './text/vocabulary.js';
-import { readWallClock, weekdayOf } from './time/calendar.js';
-import { daysOf, hoursOf } from './time/combine.js';
+import { daysOf } from './time/day-sets.js';
+import { hoursOf } from './time/hour-spans.js';
 import { timeOf } from './time/hours.js';
+import { isAlternative } from './time/mentions.js';
 
 const ordinals = once(() => tableOf('ordinalTable'));
 
@@ -13,21 +14,17 @@ function placeIn(words, count) {
 	if (has('middleOne', words)) return count % 2 ? (count + 1) / 2 : undefined;
 	if (has('earliestOne', words)) return 1;
 	const ordinal = words.find(({ word }) => ordinals().has(word));
-	return ordinal
-		? Number(ordinals().get(ordinal.word))
-		: words.find(({ value }) => value !== undefined)?.value;
+	if (ordinal) return Number(ordinals().get(ordinal.word));
+	return words.find(({ value }) => value !== undefined)?.value;
 }
 
-function placesNamed(tokens, count) {
-	const open = without('placeRefused', tokens);
-	const spans = find('place', open);
+/** The places in the list that the message names and does not take back. */
+function placesNamed(tokens) {
+	const spans = find('place', without('placeRefused', tokens));
 	const corrected = spans.findLastIndex(
 		(span, index) => index > 0 && has('correction', tokens.slice(spans[index - 1].end, span.start)),
 	);
-	return spans.slice(Math.max(0, corrected)).map((span) => ({
-		...span,
-		place: placeIn(tokens.slice(span.start, span.end), count),
-	}));
+	return spans.slice(Math.max(0, corrected)).map(({ start, end }) => tokens.slice(start, end));
 }
 
 function fitsHour(one, time) {
@@ -36,46 +33,47 @@ function fitsHour(one, time) {
 }
 
 function slotsFitting(wanted, slots, today) {
-	const dayMentions = wanted.filter(({ kind }) => kind === 'day');
-	const hourMentions = wanted.filter(({ kind }) => kind === 'hour');
-	const fitting = (everyWeek) => {
-		const days = dayMentions.length ? daysOf(dayMentions, today, { everyWeek }) : undefined;
-		return slots.filter(
-			({ day, time }) =>
-				(!days || days.includes(day)) && hourMentions.every((one) => fitsHour(one, time)),
-		);
-	};
-	const nearest = fitting(false);
-	const isListedSooner = slots.some(({ day }) =>
-		dayMentions.some((one) => one.weekday === weekdayOf(day) && one.days.includes(day)),
-	);
-	return nearest.length || isListedSooner ? nearest : fitting(true);
+	const days = wanted.filter(({ kind }) => kind === 'day');
+	const hours = wanted.filter(({ kind }) => kind === 'hour');
+	const onTime = slots.filter(({ time }) => hours.every((one) => fitsHour(one, time)));
+	if (!days.length) return onTime;
+	// A weekday means the listed one, even when that is today or beyond its next occurrence.
+	const listedDays = daysOf(days, today, { everyWeek: true });
+	return onTime.filter(({ day }) => listedDays.includes(day));
+}
+
+function onlyOne(fitting, chosenBy) {
+	return fitting.length === 1 ? { choice: fitting[0].place, chosenBy } : undefined;
 }
 
 function byTime(wanted, tokens, slots, today) {
-	const isOpen = (one) =>
-		one.bound ||
-		one.link === 'range' ||
-		one.link === 'or' ||
-		one.link === 'orElse' ||
-		one.direction;
+	const isOpen = (one, index) =>
+		one.bound || one.direction || one.link === 'range' || (index > 0 && isAlternative(one));
 	if (!wanted.length || wanted.some(isOpen)) return undefined;
 	const namesClock = wanted.some(({ clock }) => clock);
-	const namesOneDay = wanted.some(
-		(one) => one.days && !one.frame && one.days.length <= 2 && one.list !== 'weekend',
+	const namesDay = wanted.some(
+		(one) => one.days?.length <= 2 && !one.frame && one.list !== 'weekend',
 	);
-	if (!namesClock && !namesOneDay && !has('pointing', tokens)) return undefined;
-	const fitting = slotsFitting(wanted, slots, today);
-	if (fitting.length !== 1) return undefined;
-	return { choice: fitting[0].place, chosenBy: namesClock ? 'time' : 'day' };
+	if (!namesClock && !namesDay && !has('pointing', tokens)) return undefined;
+	return onlyOne(slotsFitting(wanted, slots, today), namesClock ? 'time' : 'day');
 }
 
-/** A lone number beyond the list can only be one of its hours. */
-function byBareHour(number, slots) {
-	const fitting = slots.filter(({ time }) =>
-		fitsHour({ clock: { hour: number, minute: 0 } }, time),
-	);
-	return fitting.length === 1 ? { choice: fitting[0].place, chosenBy: 'time' } : undefined;
+function byPlace(words, wanted, slots, today) {
+	const place = placeIn(words, slots.length);
+	const fitting = slotsFitting(wanted, slots, today);
+	if (place > slots.length) {
+		// A lone number beyond the list can only be one of its hours.
+		const hour = { clock: { hour: place, minute: 0 } };
+		return onlyOne(
+			fitting.filter(({ time }) => fitsHour(hour, time)),
+			'time',
+		);
+	}
+	// "La primera del jueves" counts within that day.
+	const isRank = wanted.length > 0 && words.every(({ value }) => value === undefined);
+	const ranked = isRank ? fitting.at(place === slots.length ? -1 : place - 1) : undefined;
+	const slot = fitting.find((one) => one.place === place) ?? ranked;
+	return slot && { choice: slot.place, chosenBy: 'place' };
 }
 
 function isEnquiry(tokens) {
@@ -85,35 +83,24 @@ function isEnquiry(tokens) {
 }
 
 /** The one offered slot that the message picks, if it picks exactly one. */
-export function readChoice(tokens, { wanted, mentions, today }, offered) {
+export function readChoice(tokens, { wanted, mentions, today, offered }) {
 	if (!offered.length || isEnquiry(tokens)) return undefined;
-	const slots = offered.map((start, index) => ({ ...readWallClock(start), place: index + 1 }));
-	// "El 2" reads as a date too, but with a list in view it is a place whenever it can be.
-	const isPlace = (one) =>
-		one.list === 'dateNamed' &&
-		one.end - one.start <= 2 &&
-		!one.month &&
-		!one.bound &&
-		tokens[one.start].word === 'el' &&
-		one.date <= slots.length;
+	const slots = offered.map((slot, index) => ({ ...slot, place: index + 1 }));
+	// "El 2" is a date and "la 1" an hour, but with a list in view they are places in it.
+	const isPlace = ({ start, end, bound }) =>
+		!bound &&
+		consistsOf(['placeOrTime'], tokens.slice(start, end)) &&
+		tokens[end - 1].value <= slots.length &&
+		tokens[start - 1]?.word !== 'de';
 	const times = wanted.filter((one) => !isPlace(one));
 	const places = placesNamed(
 		hide(
 			tokens,
 			mentions.filter((one) => !isPlace(one)),
 		),
-		slots.length,
 	);
 	if (!places.length) return byTime(times, tokens, slots, today);
-	const { place, start, end } = places[0];
-	if (!place || places.some((other) => other.place !== place)) return undefined;
-	if (!times.length) {
-		return place <= slots.length ? { choice: place, chosenBy: 'place' } : byBareHour(place, slots);
-	}
-	const fitting = slotsFitting(times, slots, today);
-	const isRank = tokens.slice(start, end).every(({ value }) => value === undefined);
-	const slot =
-		fitting.find((one) => one.place === place) ??
-		(isRank && fitting.at(place === slots.length ? -1 : place - 1));
-	return slot ? { choice: slot.place, chosenBy: 'place' } : undefined;
+	const distinct = new Set(places.map((words) => placeIn(words, slots.length)));
+	if (distinct.size > 1 || distinct.has(undefined) || distinct.has(0)) return undefined;
+	return byPlace(places[0], times, slots, today);
 }

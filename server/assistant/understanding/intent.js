@@ -3,71 +3,78 @@ import { readChoice } from './choice.js';
 import { schedulingIntent } from './scheduling.js';
 import { consistsOf, has, without } from './text/phrases.js';
 
-function answerToSlots({ tokens, time, cues, offered, topics }) {
+function answerToSlots({ tokens, time, cues, topics }) {
 	if (cues.cancels && !time.wanted.length) return undefined;
 	if (cues.asksOwn && cues.owns) return undefined;
-	const asksAboutSlot = topics.length > 0 && tokens.some(({ clause }) => clause.asks);
-	const picked = readChoice(tokens, time, offered);
+	const picked = readChoice(tokens, time);
 	if (picked) return { intent: 'choose', ...picked };
-	if (asksAboutSlot && !cues.books) return { intent: 'practice_info' };
-	const isVague = time.wanted.every(({ direction }) => direction);
-	if (!isVague) return { intent: 'book' };
+	if (topics.length > 0 && !cues.books && !has('turningDown', tokens)) {
+		return time.wanted.length && topics[0] === 'hours'
+			? { intent: 'book' }
+			: { intent: 'practice_info' };
+	}
+	if (time.wanted.some(({ direction }) => !direction)) return { intent: 'book' };
 	const turnsDown = has('turningDown', tokens) || time.mentions.length > 0;
-	if (has('leaving', tokens)) return { intent: 'no' };
+	if (has('leaving', tokens) && !has('askingMore', tokens)) return { intent: 'no' };
 	return turnsDown || cues.seeksOther || cues.unable || cues.misses
 		? { intent: 'more_options' }
 		: undefined;
 }
 
-function answerToQuestion({ tokens, time, cues, expecting }) {
-	const answer = readYesNo(tokens, expecting);
-	if (expecting === 'consent') return answer && { intent: answer };
+function answerToYesNo({ tokens, time, cues }) {
+	const answer = readYesNo(tokens, 'yes_no');
 	const proposes = time.wanted.length > 0 && (answer !== 'yes' || has('objecting', tokens));
 	if (cues.moves) return undefined;
 	if (proposes && !cues.holds && !cues.attends)
 		return { intent: cues.owns ? 'reschedule' : 'book' };
-	if (answer === 'yes' && (cues.holds || cues.seeksOther)) return { intent: 'no' };
+	if (answer === 'yes' && cues.seeksOther) return { intent: 'no' };
+	if (answer === 'yes' && has('sparing', tokens)) return { intent: 'no' };
 	if (answer) return { intent: answer };
-	return cues.holds ? { intent: 'no' } : undefined;
+	return cues.holds || has('leaving', tokens) ? { intent: 'no' } : undefined;
 }
 
-function answerToUs(message) {
-	if (message.expecting === 'slot') return answerToSlots(message);
-	if (message.expecting === 'name') return message.name && { intent: 'name' };
-	return message.expecting ? answerToQuestion(message) : undefined;
+function answerToConsent({ tokens }) {
+	const answer = readYesNo(tokens, 'consent');
+	return answer && { intent: answer };
 }
+
+const ANSWER_TO = new Map([
+	['slot', answerToSlots],
+	['yes_no', answerToYesNo],
+	['consent', answerToConsent],
+	['name', ({ name }) => name && { intent: 'name' }],
+]);
 
 function smallTalk(tokens) {
 	if (has('thanking', tokens)) return 'thanks';
-	if (has('greeting', tokens)) return 'greeting';
-	return has('acknowledging', tokens) ? 'thanks' : undefined;
+	if (has('acknowledging', without('greeting', tokens))) return 'thanks';
+	return has('greeting', tokens) ? 'greeting' : undefined;
 }
 
-function unprompted({ tokens, time, cues, topics, mode }) {
+function asksOnlyAboutPractice({ tokens, time, cues, topics }, scheduling) {
+	if (!topics.length || has('bookingOutright', tokens)) return false;
+	if (scheduling === 'my_appointment') return !topics.includes('hours') && !cues.asksOwn;
+	return !scheduling || (scheduling === 'book' && !time.wanted.length);
+}
+
+function unprompted(message) {
+	const { tokens, time, cues, mode } = message;
 	const scheduling = schedulingIntent(cues, time);
-	const asksOnly =
-		topics.length > 0 && !has('bookingOutright', tokens) && !(cues.books && time.wanted.length);
-	if (
-		asksOnly &&
-		(!scheduling ||
-			scheduling === 'book' ||
-			(scheduling === 'my_appointment' && !topics.includes('hours')))
-	)
-		return { intent: 'practice_info' };
+	if (asksOnlyAboutPractice(message, scheduling)) return { intent: 'practice_info' };
 	if (scheduling) return { intent: scheduling };
 	if (consistsOf(['thanking', 'greeting', 'acknowledging', 'courtesy'], tokens)) {
 		return { intent: smallTalk(tokens) ?? 'greeting' };
 	}
-	const guess = time.mentions.length || mode ? 'book' : smallTalk(tokens);
+	const guess = time.mentions.length || time.references.length || mode ? 'book' : smallTalk(tokens);
 	return { intent: guess ?? 'other', isWeak: true };
 }
 
 /** The intent that the rules find, health apart. `isWeak` marks one resting on little evidence. */
 export function readIntent(message) {
-	const { tokens, privacy } = message;
+	const { tokens, privacy, expecting } = message;
 	if (privacy) return { intent: privacy };
 	if (has('complaining', without('notComplaining', tokens))) return { intent: 'complaint' };
 	if (has('offTopic', tokens)) return { intent: 'other' };
 	if (has('needingPerson', without('notNeedingPerson', tokens))) return { intent: 'human' };
-	return answerToUs(message) ?? unprompted(message);
+	return ANSWER_TO.get(expecting)?.(message) || unprompted(message);
 }

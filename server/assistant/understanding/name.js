@@ -1,9 +1,11 @@
 import { once } from './text/once.js';
-import { find, has, reach, scan } from './text/phrases.js';
+import { consistsOf, find, has, reach, scan } from './text/phrases.js';
 import { isKnown, soundOf } from './text/spelling.js';
 import { entriesOf } from './text/vocabulary.js';
 
 const MOST_WORDS = 8;
+const MOST_ATTEMPTS = 4;
+const LONGEST_INITIALS = 4;
 
 const listed = once(() => ({
 	names: new Set(entriesOf('personName').map(soundOf)),
@@ -12,74 +14,115 @@ const listed = once(() => ({
 
 const isListedName = ({ typed }) => listed().names.has(soundOf(typed));
 const isParticle = ({ typed }) => listed().particles.has(typed);
+const isCapitalised = ({ source }) => /^\p{Lu}(\p{Ll}|['’])/u.test(source);
 const isGibberish = ({ typed }) =>
 	!/[aeiouy]/.test(typed) || /[^aeiouy]{6}|asd|sdf|qwe|(..)\1\1/.test(typed);
 
-/** True for a word that we know only as a name, or do not know at all, even respelled. */
+/** True for a word that we know only as a name, or do not know at all, even by its sound. */
 function looksLikeName(token) {
 	if (isListedName(token)) return true;
-	const isOurs =
-		isKnown(token.typed) || (soundOf(token.typed) === soundOf(token.word) && isKnown(token.word));
-	return token.typed.length > 1 && !isOurs && !isGibberish(token);
+	const { typed, word } = token;
+	const isOurs = isKnown(typed) || (soundOf(typed) === soundOf(word) && isKnown(word));
+	return typed.length > 1 && !isOurs && !isGibberish(token);
 }
 
-function nameFrom(start, tokens, text, { isSure }) {
-	const isCapitalised = ({ from, to }) => /^\p{Lu}\p{Ll}/u.test(text.slice(from, to));
-	const continues = (token, at) => {
-		if (!token?.typed || (at > start && token.opensClause)) return false;
-		if (
-			isParticle(token) ||
-			(text[token.to] === '.' && token.typed.length <= 2 && !has('neverInName', [token]))
-		)
-			return true;
-		if (
-			isListedName(token) ||
-			(at > start && /^\p{Lu}$/u.test(text.slice(token.from, token.to)) && !tokens[at + 1])
-		)
-			return true;
-		if (reach('neverInName', tokens, at) > at) return false;
-		return looksLikeName(token) || isCapitalised(token) || (isSure && !has('clinical', [token]));
-	};
+/** "Ma.", "J." and a last initial. */
+function isInitial(tokens, at) {
+	const { typed, source, isDotted } = tokens[at];
+	return (
+		(isDotted && typed.length <= LONGEST_INITIALS) || (/^\p{Lu}$/u.test(source) && !tokens[at + 1])
+	);
+}
+
+function canContinue(tokens, at, { isSure }) {
+	const token = tokens[at];
+	if (isParticle(token) || isListedName(token) || isInitial(tokens, at)) return true;
+	if (reach('neverInName', tokens, at) > at) return false;
+	return looksLikeName(token) || isCapitalised(token) || (isSure && !has('clinical', [token]));
+}
+
+function canOpen(words, { isSure }) {
+	if (isParticle(words[0]) || (words.length === 1 && has('timeWordName', words))) return false;
+	if (!isSure)
+		return isListedName(words[0]) || (isCapitalised(words[0]) && words.some(looksLikeName));
+	const isTitled = words.every((word) => isParticle(word) || isCapitalised(word));
+	return (
+		looksLikeName(words[0]) ||
+		(words.length > 1 && (isTitled || words[0].isDotted || words.slice(1).every(isListedName)))
+	);
+}
+
+function spanFrom(start, tokens, certainty) {
+	const isInClause = (at) => tokens[at]?.typed && (at === start || !tokens[at].opensClause);
 	let end = start;
-	while (continues(tokens[end], end)) end++;
+	while (isInClause(end) && canContinue(tokens, end, certainty)) end++;
 	while (end > start && isParticle(tokens[end - 1])) end--;
-	const words = tokens.slice(start, end);
-	if (!words.length || words.length > MOST_WORDS || isParticle(words[0])) return undefined;
-	const isTitled =
-		words.length > 1 && words.every((word) => isParticle(word) || isCapitalised(word));
-	const isAbbreviated = words.length > 1 && words[0].typed.length <= 3 && looksLikeName(words[1]);
-	const opens = isSure
-		? looksLikeName(words[0]) || isTitled || isAbbreviated
-		: isListedName(words[0]) || (words.some(looksLikeName) && isCapitalised(words[0]));
-	if (!opens || (words.length === 1 && has('timeWordName', words))) return undefined;
-	return { start, end, name: text.slice(words[0].from, words.at(-1).to) };
+	const fits =
+		end > start && end - start <= MOST_WORDS && canOpen(tokens.slice(start, end), certainty);
+	return fits ? { start, end } : undefined;
 }
 
-function skipCourtesy(tokens, from) {
-	let at = from;
-	for (let end = reach('beforeName', tokens, at); end > at; end = reach('beforeName', tokens, at))
-		at = end;
-	return at;
+function introduced(tokens, isAsked) {
+	const lists = ['nameIntroduction', 'selfIntroduction'];
+	const found = scan(lists, tokens).slice(0, MOST_ATTEMPTS);
+	return found
+		.toSorted((a, b) => lists.indexOf(a.list) - lists.indexOf(b.list))
+		.map(({ list, end }) =>
+			spanFrom(reach('personalTitle', tokens, end), tokens, {
+				isSure: isAsked || list === lists[0],
+			}),
+		)
+		.find(Boolean);
+}
+
+/** A name with nothing to announce it, at one of these places, past any courtesy. */
+function bare(starts, tokens, certainty) {
+	const skipCourtesy = (at) => {
+		const end = reach('beforeName', tokens, at);
+		return end > at && end < at + MOST_WORDS && end < 3 * MOST_WORDS ? skipCourtesy(end) : at;
+	};
+	const standsAlone = ({ start, end }) =>
+		end - start > 1 || isListedName(tokens[start]) || (tokens[end]?.opensClause ?? true);
+	return starts
+		.slice(0, MOST_ATTEMPTS)
+		.map((start) => spanFrom(skipCourtesy(start), tokens, certainty))
+		.find((span) => span && standsAlone(span));
+}
+
+/** A short reply in capitalised words, which says nothing else, is a name however odd. */
+function wholeReply(tokens) {
+	const isNamePart = (token, at) =>
+		isCapitalised(token) || (at > 0 && token.value !== undefined && !token.typed);
+	const isTitled = tokens.length > 1 && tokens.length <= MOST_WORDS && tokens.every(isNamePart);
+	const isOneClause = tokens.every(({ clause }) => clause === tokens[0].clause && !clause.asks);
+	const saysMore = !consistsOf(
+		['couldBeName'],
+		tokens.filter((_, at) => reach('neverInName', tokens, at) > at),
+	);
+	return isTitled && isOneClause && !saysMore && !has('clinical', tokens)
+		? { start: 0, end: tokens.length }
+		: undefined;
+}
+
+function nameSpan(tokens, expecting) {
+	const isAsked = expecting === 'name';
+	const announced = introduced(tokens, isAsked);
+	if (announced) return announced;
+	if (expecting === 'consent')
+		return bare(
+			find('agreeing', tokens).map(({ end }) => end),
+			tokens,
+			{ isSure: false },
+		);
+	if (!isAsked) return undefined;
+	const starts = tokens.flatMap((token, at) =>
+		token.opensClause && !token.clause.asks ? [at] : [],
+	);
+	return bare(starts, tokens, { isSure: true }) ?? wholeReply(tokens);
 }
 
 /** A person's name as typed, with its place among the tokens, where the message gives one. */
 export function readName(tokens, text, expecting) {
-	const isAsked = expecting === 'name';
-	const introduced = scan(['nameIntroduction', 'selfIntroduction'], tokens).slice(0, 4);
-	for (const { list, end } of introduced.toSorted((a, b) => a.list.localeCompare(b.list))) {
-		const start = Math.max(end, reach('personalTitle', tokens, end));
-		const found = nameFrom(start, tokens, text, { isSure: isAsked || list === 'nameIntroduction' });
-		if (found) return found;
-	}
-	if (!isAsked && expecting !== 'consent') return undefined;
-	const starts = isAsked
-		? tokens.flatMap((token, at) => (token.opensClause && !token.clause.asks ? [at] : []))
-		: find('agreeing', tokens).map(({ end }) => end);
-	for (const start of starts.slice(0, 4)) {
-		const found = nameFrom(skipCourtesy(tokens, start), tokens, text, { isSure: isAsked });
-		const endsClause = found && (tokens[found.end]?.opensClause ?? true);
-		if (found && (endsClause || isListedName(tokens[found.start]) || found.end - found.start > 1))
-			return found;
-	}
-	return undefined;
+	const span = nameSpan(tokens, expecting);
+	return span && { ...span, name: text.slice(tokens[span.start].from, tokens[span.end - 1].to) };
 }

@@ -1,15 +1,21 @@
-import { has, without } from './text/phrases.js';
+import { find, has, without } from './text/phrases.js';
+
+const lastPlace = (name, tokens) => find(name, tokens).at(-1)?.start ?? -1;
 
 /** What the message says about appointments, once negated and postponed verbs are set aside. */
 export function readCues(tokens) {
 	const meant = without('setAside', tokens);
+	const attendsAt = lastPlace('attending', without('notAttending', tokens));
+	// In "iba a moverla, pero sí voy" the last word is the one that counts.
+	const insistsAt = attendsAt < 0 ? -1 : lastPlace('insisting', tokens);
+	const stands = (name) => lastPlace(name, meant) > insistsAt;
 	return {
-		cancels: has('cancelling', meant),
-		moves: has('moving', meant),
-		misses: has('missing', meant),
-		unable: has('unable', meant),
+		cancels: stands('cancelling'),
+		moves: stands('moving'),
+		misses: stands('missing'),
+		unable: stands('unable'),
 		books: has('booking', without('missing', meant)),
-		attends: has('attending', without('notAttending', tokens)),
+		attends: attendsAt >= 0,
 		holds: has('holding', tokens),
 		asksOwn: has('askingOwnAppointment', tokens),
 		wondersOwn: has(
@@ -25,20 +31,33 @@ export function readCues(tokens) {
 /** The scheduling intent of a message that answers no question of ours. */
 export function schedulingIntent(cues, { wanted, mentions }) {
 	const namesNew = wanted.length > 0;
-	const givesUp = mentions.some(({ role }) => role === 'old' || role === 'refused');
+	const namesOld = mentions.some(({ role }) => role === 'old');
+	const givesUp = namesOld || mentions.some(({ role }) => role === 'refused');
+	const asksNew = wanted.some(({ isRequested }) => isRequested);
 	if (cues.moves) return 'reschedule';
 	if (cues.cancels || cues.misses) {
-		const wantsAnother = cues.seeksOther || (namesNew && (givesUp || cues.books));
-		if (wantsAnother || (cues.misses && !cues.cancels && cues.books)) return 'reschedule';
-		return cues.attends && !cues.cancels && cues.holds ? 'confirm' : 'cancel';
+		const isFirstBooking =
+			!cues.cancels &&
+			!cues.owns &&
+			!namesOld &&
+			cues.books &&
+			!cues.seeksOther &&
+			namesNew &&
+			!givesUp;
+		if (isFirstBooking) return 'book';
+		const wantsAnother =
+			cues.seeksOther ||
+			asksNew ||
+			(namesNew && givesUp) ||
+			(cues.books && (namesNew || !cues.cancels));
+		return wantsAnother ? 'reschedule' : 'cancel';
 	}
 	if (cues.adds) return 'book';
 	if (cues.asksOwn) return 'my_appointment';
-	if (cues.wondersOwn && !cues.books && !cues.unable && !(namesNew && givesUp))
-		return 'my_appointment';
-	if (cues.attends) return 'confirm';
-	const hasOld = cues.owns || mentions.some(({ role }) => role === 'old');
-	if (hasOld && (cues.seeksOther || (namesNew && (givesUp || cues.unable)))) return 'reschedule';
+	const swaps = (namesNew && (givesUp || cues.unable)) || cues.seeksOther;
+	if (cues.wondersOwn && !cues.books && !cues.unable && !swaps) return 'my_appointment';
+	if (cues.attends && !(swaps && asksNew)) return 'confirm';
+	if ((cues.owns || namesOld) && swaps) return 'reschedule';
 	if (cues.unable && !namesNew && !cues.books) return cues.seeksOther ? 'reschedule' : 'cancel';
 	if (cues.books) return 'book';
 	if (cues.seeksOther && !namesNew) return 'reschedule';

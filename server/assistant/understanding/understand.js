@@ -7,24 +7,14 @@ import { readCues } from './scheduling.js';
 import { withSecondOpinion } from './second-opinion.js';
 import { has, hide } from './text/phrases.js';
 import { tokenize } from './text/tokens.js';
-import { readTime } from './time/wish.js';
+import { aboutOf, readTime, wishOf } from './time/wish.js';
 
 const ABOUT_EXISTING = ['cancel', 'confirm', 'my_appointment'];
 
-function timeFields(time, intent, cues) {
-	const isAboutExisting = ABOUT_EXISTING.includes(intent);
-	const hasOld = time.mentions.some(({ role }) => role === 'old');
+function timeFields({ time, cues }, intent) {
+	if (ABOUT_EXISTING.includes(intent)) return { about: aboutOf(time, ['refused', 'wanted']) };
 	const givesUp = intent === 'reschedule' || cues.cancels || cues.misses;
-	const roles = hasOld
-		? ['old']
-		: isAboutExisting
-			? ['refused', 'wanted']
-			: givesUp
-				? ['refused']
-				: [];
-	const about = time.pointedAt(...roles);
-	const windows = isAboutExisting ? undefined : time.windows();
-	return { ...(about.length && { about }), ...(windows && { windows, wish: time.wish }) };
+	return { about: aboutOf(time, givesUp ? ['refused'] : []), ...wishOf(time) };
 }
 
 function withoutEmpty(reading) {
@@ -46,7 +36,6 @@ export function understand({ text, now, expecting, offered }) {
 		tokens,
 		expecting,
 		cues,
-		offered: slots,
 		name: named?.name,
 		time: readTime(tokens, { now, offered: slots, moves: cues.moves }),
 		privacy: readPrivacy(tokens, expecting),
@@ -62,7 +51,7 @@ export function understand({ text, now, expecting, offered }) {
 		chosenBy,
 		unsure,
 		name: message.name,
-		...timeFields(message.time, intent, cues),
+		...timeFields(message, intent),
 		mode: message.mode,
 		topics: message.topics.length ? message.topics : undefined,
 		privacy: message.privacy,

@@ -26,6 +26,8 @@ const SHORTEST_GRAM = 3;
 const LONGEST_GRAM = 5;
 const WORD_WEIGHT = 0.25;
 const GRAM_WEIGHT = 0.1;
+const USUAL_LENGTH = 8;
+const LENGTH_POWER = 0.35;
 
 const mix = (hash, code) => Math.imul(hash ^ code, FNV_PRIME);
 
@@ -35,15 +37,13 @@ function hashOf(text) {
 	return hash;
 }
 
-/**
- * Hashed words, word pairs and runs of letters, as a map from bucket to weight. They are not scaled
- * by length, so a telling word counts as much in a long, polite message as in a short one.
- */
+/** Hashed words, word pairs and runs of letters, as a map from bucket to weight. */
 export function featuresOf(words) {
 	const features = new Map();
+	const damping = (USUAL_LENGTH / Math.max(words.length, 2)) ** LENGTH_POWER;
 	const add = (hash, weight) => {
 		const bucket = (hash ^ (hash >>> 15)) & (BUCKETS - 1);
-		features.set(bucket, Math.max(weight, features.get(bucket) ?? 0));
+		features.set(bucket, Math.max(weight * damping, features.get(bucket) ?? 0));
 	};
 	const sounds = words.map((word) => (/^\d/.test(word) ? '0' : soundOf(word)));
 	sounds.forEach((sound, index) => {

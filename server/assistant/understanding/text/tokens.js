@@ -8,7 +8,7 @@ const PIECE = new RegExp(
 		/(?<date>\d{4}[-/]\d\d?[-/]\d\d?|\d\d?[-/.]\d\d?[-/.](?:\d{4}|\d\d)|\d\d? ?\/ ?\d\d?)(?![\d:])/,
 		/(?<clock>\d\d?(?:: ?|[.;h])[0-5]\d)(?::\d\d)?(?!\d)/,
 		/(?<meridiem>(?<![\p{L}\p{M}])[ap](?:\. ?| )?m\b\.?)(?![\p{L}\p{M}])/,
-		/(?<ordinal>\d\d?)(?:[°ºª]|(?:er[oa]?|r[oa]|d[oa]|t[oa]|v[oa]|m[oa])\b)/,
+		/(?<ordinal>\d\d?)(?:[°ºª]|(?:er[oa]?|r[oa]|d[oa]|t[oa]|v[oa]|m[oa]|st|nd|rd|th)\b)/,
 		/(?<digits>\d+)[\ufe0f\u20e3]*/,
 		/(?<letters>\p{L}(?:[\p{L}\p{M}]|['’](?=\p{L}))*)/,
 		/(?<dash>(?<=[\dm] ?)[-–](?= ?\d))/,
@@ -46,9 +46,16 @@ function split(text) {
 	for (const match of text.matchAll(PIECE)) {
 		const { stop } = match.groups;
 		if (!stop) {
-			const place = { from: match.index, to: match.index + match[0].length, clause };
+			const place = {
+				from: match.index,
+				to: match.index + match[0].length,
+				source: match[0],
+				clause,
+			};
 			for (const word of wordsOf(match.groups)) words.push(Object.assign(word, place));
-		} else if (!isAbbreviationDot(stop, words.at(-1), match.index)) {
+		} else if (isAbbreviationDot(stop, words.at(-1), match.index)) {
+			words.at(-1).isDotted = true;
+		} else {
 			if (stop === '?' && words.length) words.at(-1).clause.asks = true;
 			clause = { asks: stop === '¿' };
 		}
@@ -64,18 +71,13 @@ export function tokenize(text) {
 	const words = split(text);
 	const tokens = [];
 	for (let at = 0; at < words.length;) {
-		const { word, typed, from, to, clause, figures, forms, isOrdinal } = words[at];
+		const { word, clause, forms, isOrdinal } = words[at];
 		const { value, size } = compoundAt(words, at) ?? { value: valueOf(word), size: 1 };
 		const kinds = value === undefined ? [] : numberForms(value);
 		tokens.push({
-			word,
-			typed,
-			from,
-			to,
-			clause,
+			...words[at],
 			opensClause: clause !== tokens.at(-1)?.clause,
 			value,
-			figures,
 			forms: forms ?? [...formsOf(word), ...kinds, ...(isOrdinal ? ['<ordinal>'] : [])],
 		});
 		at += size;

@@ -48,9 +48,10 @@ function nextDate({ date, month, year, weekday }, today) {
 	return days.length ? [onWeekday ?? days[0]] : [];
 }
 
-function namedMonth(words, today) {
+function namedMonth(words, { today, month: said }) {
 	const now = dateOf(today);
 	const month = lookUp('month', words);
+	if (!month && said && !has('nextMonth', words)) return monthOf(said.year, said.month);
 	if (!month) return monthOf(now.year, now.month + (has('nextMonth', words) ? 1 : 0));
 	const year = numbersIn(words).find((number) => number >= 2000);
 	const isNextYear = month < now.month || has('nextYear', words);
@@ -59,10 +60,11 @@ function namedMonth(words, today) {
 
 /** Part of a month, which is next month's when this month's is over and none was named. */
 function partOfMonth(pick) {
-	return (words, { today }) => {
-		const month = namedMonth(words, today);
+	return (words, context) => {
+		const month = namedMonth(words, context);
 		const days = pick(month, words);
-		return stretch(days.at(-1) < today ? pick(namedMonth(words, month.at(-1) + 1), words) : days);
+		if (days.at(-1) >= context.today) return stretch(days);
+		return stretch(pick(namedMonth(words, { today: month.at(-1) + 1 }), words));
 	};
 }
 
@@ -101,16 +103,19 @@ export const DAY_MEANINGS = {
 		const mayBeToday = every[0] === today && has('thisOne', words);
 		return { days: mayBeToday ? [today, next] : [next], every, weekday };
 	},
-	dateNamed(words, { today }) {
+	dateNamed(words, context) {
+		const { today } = context;
 		const numbers = numbersIn(words);
 		const date = numbers.find((number) => number <= 31) ?? 1;
 		const weekday = lookUp('weekday', words);
 		const year = numbers.find((number) => number >= 2000);
 		const month = lookUp('month', words);
 		if (has('nextMonth', words) || has('nextYear', words)) {
-			return { days: namedMonth(words, today).slice(date - 1, date) };
+			return { days: namedMonth(words, context).slice(date - 1, date) };
 		}
-		return { days: nextDate({ date, month, year, weekday }, today), date, month, year };
+		const inSaidMonth = month || !context.month ? [] : nextDate({ ...context.month, date }, today);
+		const days = inSaidMonth.length ? inSaidMonth : nextDate({ date, month, year, weekday }, today);
+		return { days, date, month };
 	},
 	dateInFigures(words, { today }) {
 		const { figures } = words.find((word) => word.figures);
@@ -166,7 +171,7 @@ export const DAY_MEANINGS = {
 	earlyWeek: partOfWeek(0, 1),
 	midWeek: partOfWeek(1, 3),
 	lateWeek: partOfWeek(3, 5),
-	wholeMonth: (words, { today }) => stretch(namedMonth(words, today)),
+	wholeMonth: (words, { today }) => stretch(namedMonth(words, { today })),
 	earlyMonth: partOfMonth((days) => days.slice(0, 10)),
 	midMonth: partOfMonth((days) => days.slice(9, 20)),
 	lateMonth: partOfMonth((days) => days.slice(-10)),
@@ -191,7 +196,7 @@ export const DAY_MEANINGS = {
 	nextYear(words, { today }) {
 		return stretch(daysAhead(dayOf(dateOf(today).year + 1, 1, 1)));
 	},
-	// These lean on an earlier mention, which time/wish.js supplies.
+	// These lean on an earlier mention, which references.js supplies.
 	sameDay: () => ({ days: [], shift: 0 }),
 	dayAfter: () => ({ days: [], shift: 1 }),
 	dayBefore: () => ({ days: [], shift: -1 }),

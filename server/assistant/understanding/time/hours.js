@@ -83,7 +83,7 @@ export const HOUR_MEANINGS = {
 		const start = time + (has('minuteWord', words) ? amount : Math.min(amount, 72) * HOUR);
 		return { range: [start - 15, start + HOUR], isToday: true };
 	},
-	// These lean on an earlier mention, which time/wish.js supplies.
+	// These lean on an earlier mention, which references.js supplies.
 	sameHour: () => ({ direction: 0 }),
 	later: (words) => ({ direction: 1, step: stepIn(words) }),
 	earlier: (words) => ({ direction: -1, step: stepIn(words) }),

@@ -1,4 +1,5 @@
 import { consistsOf, has, reach, scan } from '../text/phrases.js';
+import { dateOf } from './calendar.js';
 import { DAY_MEANINGS } from './days.js';
 import { HOUR_MEANINGS } from './hours.js';
 
@@ -15,10 +16,14 @@ const BOUNDS = [
 	'boundBy',
 	'boundUntil',
 ];
+const MONTH_LISTS = ['wholeMonth', 'earlyMonth', 'midMonth', 'lateMonth'];
 const LONGEST_BOUND = 8;
+const LATEST_BARE_HOUR = 12;
 
 // More than any real wish holds; it keeps the pairing of mentions cheap on a pasted calendar.
 const MOST_MENTIONS = 24;
+
+export const isAlternative = ({ link }) => link === 'or' || link === 'orElse';
 
 function mention(list, tokens, { start, end }, context) {
 	const kind = list in DAY_MEANINGS ? 'day' : 'hour';
@@ -30,11 +35,12 @@ function bareNumbers(mentions, tokens, context) {
 	return mentions.flatMap((known, index) => {
 		const found = [known];
 		const list = known.clock ? 'clockTime' : known.date && 'dateNamed';
+		const inMonth = { ...context, month: known.days?.length ? dateOf(known.days[0]) : undefined };
 		const limit = mentions[index + 1]?.start ?? tokens.length;
 		for (let at = known.end; list;) {
 			const end = reach('furtherNumber', tokens, at);
 			if (end === at || end > limit) break;
-			found.push(mention(list, tokens, { start: at + 1, end }, context));
+			found.push(mention(list, tokens, { start: at + 1, end }, inMonth));
 			at = end;
 		}
 		const start = known.start - 2;
@@ -93,16 +99,36 @@ function linkBetween(previous, one, tokens) {
 		const isSpan = ['a', 'al', 'hasta'].includes(first);
 		if (isSpan || (first === 'y' && has('between', opening))) return 'range';
 	}
-	if (has('alternative', between)) return consistsOf(['timeFiller'], between) ? 'or' : 'orElse';
-	return consistsOf(['timeFiller'], between) ? 'and' : undefined;
+	if (consistsOf(['timeFiller'], between)) return has('alternative', between) ? 'or' : 'and';
+	return has('orElse', between) ? 'orElse' : undefined;
+}
+
+/** "El viernes 11" is an hour when no Friday near falls on an 11th. */
+function asWeekdayAndHour({ start, end, date, month, days }, tokens, context) {
+	if (!date || month || date > LATEST_BARE_HOUR) return undefined;
+	const weekday =
+		reach('weekdayNamed', tokens, start) === end - 1 &&
+		mention('weekdayNamed', tokens, { start, end: end - 1 }, context);
+	if (!weekday || weekday.every?.slice(0, 4).includes(days[0])) return undefined;
+	return [weekday, mention('clockTime', tokens, { start: end - 1, end }, context)];
+}
+
+/** A month named by itself goes for the dates after it: "en enero, del 10 al 14". */
+function namedIn(tokens, context) {
+	const named = [];
+	let month;
+	for (const span of scan(LISTS, tokens).slice(0, MOST_MENTIONS)) {
+		if (span.list === 'notATime') continue;
+		const one = mention(span.list, tokens, span, { ...context, month });
+		if (MONTH_LISTS.includes(span.list) && one.days.length) month = dateOf(one.days[0]);
+		named.push(...((!month && asWeekdayAndHour(one, tokens, context)) || [one]));
+	}
+	return named;
 }
 
 /** Every day and hour that the text names, in order, each with its link to the one before. */
 export function findMentions(tokens, context) {
-	const named = scan(LISTS, tokens)
-		.filter(({ list }) => list !== 'notATime')
-		.slice(0, MOST_MENTIONS)
-		.map((span) => mention(span.list, tokens, span, context));
+	const named = namedIn(tokens, context);
 	const all = shareMonths(bareNumbers(named, tokens, context), tokens, context);
 	const mentions = [];
 	for (const found of all.slice(0, MOST_MENTIONS)) {

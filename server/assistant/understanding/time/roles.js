@@ -1,4 +1,5 @@
 import { find, has, reach } from '../text/phrases.js';
+import { isAlternative } from './mentions.js';
 import { runsOf } from './runs.js';
 
 const ROLE_OF_LEAD = {
@@ -11,7 +12,10 @@ const ROLE_OF_LEAD = {
 };
 const ROLE_OF_TRAIL = { refusing: 'refused', existing: 'old', bygone: 'past' };
 
+export const withRole = (mentions, ...roles) => mentions.filter(({ role }) => roles.includes(role));
+
 const opensWith = (list, tokens) => reach(list, tokens, 0) > 0;
+const isLimit = ({ bound }) => bound && bound !== 'boundUntil';
 const hasKind = (run, kind) => run.mentions.some((one) => one.kind === kind);
 const sharesKind = (run, other) => run.mentions.some(({ kind }) => hasKind(other, kind));
 
@@ -58,13 +62,13 @@ function splitAtDestination(run, tokens) {
 	const destination = [{ ...mentions[at], link: undefined }, ...mentions.slice(at + 1)];
 	return [
 		{ ...run, mentions: mentions.slice(0, at), role: 'old' },
-		{ ...run, mentions: destination, role: 'wanted', isAskedFor: true },
+		{ ...run, mentions: destination, role: 'wanted', emphasis: 2 },
 	];
 }
 
 function settleMove(runs, tokens) {
 	const verb = find('moving', tokens).at(-1);
-	const isNew = (run) => run.role === 'wanted' && run.isAskedFor;
+	const isNew = (run) => run.role === 'wanted' && run.emphasis > 0;
 	return runs.flatMap((run, index) => {
 		if (run.role !== 'wanted' && run.role !== 'old') return run;
 		const later = runs.slice(index + 1).filter(isNew);
@@ -87,6 +91,8 @@ function withdrawCorrected(mentions, tokens) {
 		const isCorrection = (other, at) =>
 			at > index &&
 			other.kind === one.kind &&
+			!(one.frame && other.every) &&
+			!(one.range && other.clock) &&
 			other.role === 'wanted' &&
 			(has('correction', tokens.slice(mentions[at - 1].end, other.start)) ||
 				opensWith('preferring', tokens.slice(other.end)));
@@ -97,17 +103,51 @@ function withdrawCorrected(mentions, tokens) {
 
 /** A time told in passing ("el martes es mi cumpleaños") yields to one that is asked for. */
 function setAsidePassing(runs, { moves }) {
-	const asked = runs.filter((run) => run.role === 'wanted' && run.isAskedFor);
-	const asksForDay = asked.some((run) => hasKind(run, 'day'));
-	return runs.flatMap((run) =>
-		run.mentions.map((one) => {
-			const isPassing = run.role === 'wanted' && !run.isAskedFor && !one.isAvailability;
-			if (!isPassing || !asked.length) return { ...one, role: run.role, run: run.start };
-			const stillCounts = one.kind === 'day' ? !asksForDay && !moves : Boolean(one.bound);
-			if (stillCounts) return { ...one, role: 'wanted' };
-			return { ...one, role: moves && one.kind === 'day' ? 'old' : 'past' };
-		}),
+	const wanted = runs.filter(({ role }) => role === 'wanted');
+	// "O si no el jueves" is asked for as much as what it is an alternative to.
+	const emphasisOf = (run) =>
+		isAlternative(run.mentions[0]) && wanted.length > 1 && run !== wanted[0] ? 2 : run.emphasis;
+	const strongest = (kinds) =>
+		Math.max(
+			0,
+			...wanted.filter((run) => kinds.some((kind) => hasKind(run, kind))).map(emphasisOf),
+		);
+	const namesOnlyWeekdays = wanted.every(
+		(run) => run.emphasis < 2 || run.mentions.every((one) => one.kind === 'hour' || one.every),
 	);
+
+	function roleIn(run, one) {
+		if (
+			run.role !== 'wanted' ||
+			one.isAvailability ||
+			isLimit(one) ||
+			emphasisOf(run) === strongest(['day', 'hour'])
+		)
+			return run.role;
+		const isOutdone = emphasisOf(run) < strongest([one.kind]);
+		if (one.kind === 'hour') return run.emphasis > 0 && !isOutdone ? 'wanted' : 'past';
+		if (moves) return isOutdone || run.emphasis === 0 ? 'old' : 'wanted';
+		return !isOutdone || (one.frame && namesOnlyWeekdays) ? 'wanted' : 'past';
+	}
+
+	return runs.flatMap((run) =>
+		run.mentions.map((one) => ({
+			...one,
+			role: roleIn(run, one),
+			run: run.start,
+			isRequested:
+				run.emphasis === 2 &&
+				(run.lead?.list === 'wanting' || run.lead?.list === 'turning' || runs.length > 1),
+		})),
+	);
+}
+
+/** "Recorrer la de mañana a las 6": with no other new time, the hour is the new one. */
+function promoteNewHour(mentions) {
+	const isDayThenHour =
+		mentions.length === 2 && mentions[0].kind === 'day' && mentions[1].kind === 'hour';
+	if (!isDayThenHour || withRole(mentions, 'old').length < 2) return mentions;
+	return [mentions[0], { ...mentions[1], role: 'wanted' }];
 }
 
 /**
@@ -121,5 +161,6 @@ export function assignRoles(mentions, tokens, { moves, isChoosing }) {
 	});
 	const isMove = moves || runs.some(({ role }) => role === 'old');
 	const settled = isMove ? settleMove(runs, tokens) : runs;
-	return withdrawCorrected(setAsidePassing(settled, { moves }), tokens);
+	const standing = withdrawCorrected(setAsidePassing(settled, { moves }), tokens);
+	return moves ? promoteNewHour(standing) : standing;
 }

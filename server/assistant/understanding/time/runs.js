@@ -1,20 +1,33 @@
 import { has, hide, reach, scan, wordsBeyond } from '../text/phrases.js';
 
-const CUES = ['wanting', 'refusing', 'excepting', 'replacing', 'existing', 'bygone', 'turning'];
+const CUES = ['replacing', 'existing', 'bygone', 'wanting', 'refusing', 'excepting', 'turning'];
 const FURTHEST_LEAD = 6;
 const FURTHEST_TRAIL = 2;
+const LONGEST_SHORT_THOUGHT = 12;
 
+// A lone "no" refuses only the time that it directly follows.
+const reachOf = (cue, tokens) =>
+	cue.end - cue.start === 1 && tokens[cue.start].word === 'no' ? 0 : FURTHEST_TRAIL;
 const isPoint = (one) => Boolean(one.clock) || (one.kind === 'day' && !one.frame);
 
 /** "En vez del viernes a las 6 el lunes a las 5" holds two times with only an article between. */
 function startsAfresh(run, one, tokens) {
+	if (one.kind !== run.at(-1).kind && tokens[run.at(-1).end].word === 'y') return true;
+	if (one.frame && run.at(-1).days && !run.at(-1).every && !run.at(-1).frame && one.link === 'and')
+		return true;
 	const between = tokens.slice(run.at(-1).end, one.start + 1);
 	const repeats = run.some((other) => other.kind === one.kind && isPoint(other) && !other.bound);
 	const isRenaming = run.at(-1).list === 'today' || run.at(-1).list === 'tomorrow';
 	const isBare =
 		one.link === 'and' && !has('alternative', between) && !has('towards', between.slice(0, -1));
 	return (
-		repeats && isBare && isPoint(one) && !one.bound && !isRenaming && has('freshStart', between)
+		repeats &&
+		isBare &&
+		isPoint(one) &&
+		!one.bound &&
+		!isRenaming &&
+		!(one.date && run.at(-1).date) &&
+		has('freshStart', between)
 	);
 }
 
@@ -37,6 +50,16 @@ function thoughtAround({ start, end }, tokens) {
 	return { from, to };
 }
 
+/** 2 for a time that is plainly asked for, 1 for one near a request, 0 for one told in passing. */
+function emphasisOf({ lead, trail, thought, after }) {
+	const otherWords = wordsBeyond(['besideWish', 'timeFiller', 'turning', 'courtesy'], thought);
+	const isBare = otherWords === 0 || (otherWords === 1 && !has('negator', thought));
+	const isLed = lead?.list === 'wanting' || (lead?.list === 'turning' && has('wanting', thought));
+	const isTrailed = trail?.list === 'wanting' && thought.length <= LONGEST_SHORT_THOUGHT;
+	if (isBare || isLed || isTrailed || reach('affirming', after, 0) > 0) return 2;
+	return thought[0].clause.asks || has('wanting', thought) || otherWords <= 2 ? 1 : 0;
+}
+
 /**
  * Gathers mentions that follow one another into runs, which share one role. Each run carries the
  * cue that leads it ("no puedo el martes") and the one that trails it ("el martes no puedo").
@@ -57,18 +80,18 @@ export function runsOf(mentions, tokens, { isChoosing }) {
 		const before = cues.filter((cue) => cue.end > floor && cue.end <= start);
 		const lead = before.at(-1);
 		const trail = cues.find((cue) => cue.start >= end && cue.start < ceiling);
+		const near = lead && start - lead.end <= FURTHEST_LEAD ? lead : undefined;
 		const thought = rest.slice(from, to);
 		return {
 			mentions: group,
 			start,
 			end,
-			lead: lead && start - lead.end <= FURTHEST_LEAD ? lead : undefined,
-			trail: trail && trail.start - end <= FURTHEST_TRAIL ? trail : undefined,
-			isAskedFor:
-				tokens[start].clause.asks ||
-				has('wanting', thought) ||
-				has('affirming', rest.slice(end, to)) ||
-				wordsBeyond(['besideWish', 'timeFiller', 'turning', 'courtesy'], thought) <= 1,
+			lead: near,
+			trail: trail && trail.start - end <= reachOf(trail, tokens) ? trail : undefined,
+			emphasis:
+				index > 0 && has('correction', rest.slice(groups[index - 1].at(-1).end, start).slice(-3))
+					? 2
+					: emphasisOf({ lead: near, trail, thought, after: rest.slice(end, to) }),
 			after: rest.slice(end, to),
 		};
 	});
