@@ -6,10 +6,38 @@ const types = {
 	getTypeParser: (oid, format) => (oid === INT8 ? Number : pg.types.getTypeParser(oid, format)),
 };
 
+const MOST_PREPARED = 1000;
+const statementNames = new Map();
+
+/** Planning a small query costs more than running it, so each is prepared once per connection. */
+function prepared(text, values) {
+	if (!values?.length) return { text };
+	if (!statementNames.has(text) && statementNames.size < MOST_PREPARED) {
+		statementNames.set(text, `citas_${statementNames.size}`);
+	}
+	return { name: statementNames.get(text), text, values };
+}
+
+function forKysely(client) {
+	return {
+		release: (error) => client.release(error),
+		query(text, values) {
+			if (text !== 'begin') return client.query(prepared(text, values));
+			// It travels in one packet with the transaction's first statement.
+			const { stream } = client.connection;
+			stream.cork();
+			process.nextTick(() => stream.uncork());
+			client.query(text).catch(() => stream.destroy());
+			return { rows: [] };
+		},
+	};
+}
+
 /** A PostgreSQL server as a database engine; see database.js for what an engine offers. */
 export function connectPostgres(connectionString, log) {
 	const options = { connectionString, types, connectionTimeoutMillis: 10_000, keepAlive: true };
-	const pool = new pg.Pool({ ...options, max: 16 });
+	// A connection's prepared plans go stale as tables grow or are migrated, so none lives long.
+	const pool = new pg.Pool({ ...options, max: 16, maxLifetimeSeconds: 60, pipeline: true });
 	const noteLostConnection = (err) => log.warn({ err }, 'database connection lost');
 	pool.on('error', noteLostConnection);
 	// A client that is checked out between two queries has no other listener.
@@ -32,10 +60,10 @@ export function connectPostgres(connectionString, log) {
 
 	return {
 		backend: 'postgres',
-		pool,
+		pool: { connect: () => pool.connect().then(forKysely) },
 		listen,
 		async executeSql(text, values) {
-			const results = [await pool.query(text, values)].flat();
+			const results = [await pool.query(prepared(text, values))].flat();
 			return { rows: results.flatMap((result) => result.rows) };
 		},
 		async close() {
