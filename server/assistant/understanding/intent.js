@@ -52,7 +52,7 @@ function smallTalk(tokens) {
 }
 
 function asksOnlyAboutPractice({ tokens, time, cues, topics }, scheduling) {
-	if (!topics.length || has('bookingOutright', tokens)) return false;
+	if (!topics.length || cues.booksOutright) return false;
 	if (scheduling === 'my_appointment') return !topics.includes('hours') && !cues.asksOwn;
 	return !scheduling || (scheduling === 'book' && !time.wanted.length);
 }

@@ -83,10 +83,11 @@ function bare(starts, tokens, certainty) {
 	};
 	const standsAlone = ({ start, end }) =>
 		end - start > 1 || isListedName(tokens[start]) || (tokens[end]?.opensClause ?? true);
-	return starts
+	const spans = starts
 		.slice(0, MOST_ATTEMPTS)
 		.map((start) => spanFrom(skipCourtesy(start), tokens, certainty))
-		.find((span) => span && standsAlone(span));
+		.filter((span) => span && standsAlone(span));
+	return spans.find(({ start, end }) => end - start > 1) ?? spans[0];
 }
 
 /** A short reply in capitalised words, which says nothing else, is a name however odd. */
@@ -107,7 +108,7 @@ function wholeReply(tokens) {
 function nameSpan(tokens, expecting) {
 	const isAsked = expecting === 'name';
 	const announced = introduced(tokens, isAsked);
-	if (announced) return announced;
+	if (announced && (!isAsked || announced.end - announced.start > 1)) return announced;
 	if (expecting === 'consent')
 		return bare(
 			find('agreeing', tokens).map(({ end }) => end),
@@ -118,7 +119,14 @@ function nameSpan(tokens, expecting) {
 	const starts = tokens.flatMap((token, at) =>
 		token.opensClause && !token.clause.asks ? [at] : [],
 	);
-	return bare(starts, tokens, { isSure: true }) ?? wholeReply(tokens);
+	const unannounced = bare(starts, tokens, { isSure: true });
+	const isFuller =
+		unannounced &&
+		announced &&
+		tokens
+			.slice(unannounced.start, unannounced.end)
+			.some(({ typed }) => typed === tokens[announced.start].typed);
+	return (isFuller ? unannounced : announced) ?? unannounced ?? wholeReply(tokens);
 }
 
 /** A person's name as typed, with its place among the tokens, where the message gives one. */

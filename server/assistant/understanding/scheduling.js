@@ -15,6 +15,7 @@ export function readCues(tokens) {
 		misses: stands('missing'),
 		unable: stands('unable'),
 		books: has('booking', without('missing', meant)),
+		booksOutright: has('bookingOutright', meant),
 		attends: attendsAt >= 0,
 		holds: has('holding', tokens),
 		asksOwn: has('askingOwnAppointment', tokens),
@@ -57,7 +58,8 @@ export function schedulingIntent(cues, { wanted, mentions }) {
 	const swaps = (namesNew && (givesUp || cues.unable)) || cues.seeksOther;
 	if (cues.wondersOwn && !cues.books && !cues.unable && !swaps) return 'my_appointment';
 	if (cues.attends && !(swaps && asksNew)) return 'confirm';
-	if ((cues.owns || namesOld) && swaps) return 'reschedule';
+	const isFirstVisit = cues.booksOutright && !namesOld && !cues.unable;
+	if ((cues.owns || namesOld) && swaps && !isFirstVisit) return 'reschedule';
 	if (cues.unable && !namesNew && !cues.books) return cues.seeksOther ? 'reschedule' : 'cancel';
 	if (cues.books) return 'book';
 	if (cues.seeksOther && !namesNew) return 'reschedule';

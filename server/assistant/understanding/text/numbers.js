@@ -39,6 +39,9 @@ export function compoundAt(words, at) {
 	if (tens >= 20 && tens % 10 === 0 && second === 'y' && valueOf(third) < 10) {
 		return { value: tens + valueOf(third), size: 3 };
 	}
+	const isSpelledTeen =
+		first === 'diez' && second === 'y' && valueOf(third) >= 6 && valueOf(third) <= 9;
+	if (isSpelledTeen) return { value: 10 + valueOf(third), size: 3 };
 	if (first === 'veinti' && valueOf(second) < 10) return { value: 20 + valueOf(second), size: 2 };
 	return undefined;
 }

@@ -5,7 +5,7 @@ import { entriesOf } from './vocabulary.js';
 
 const PIECE = new RegExp(
 	[
-		/(?<date>\d{4}[-/]\d\d?[-/]\d\d?|\d\d?[-/.]\d\d?[-/.](?:\d{4}|\d\d)|\d\d? ?\/ ?\d\d?)(?![\d:])/,
+		/(?<date>\d{4}[-/]\d\d?[-/]\d\d?|\d\d?[-/.]\d\d?[-/.](?:\d{4}|\d\d)|\d\d? ?\/ ?\d\d?|(?<=el )\d\d?[-.][01]\d)(?![\d:])/,
 		/(?<clock>\d\d?(?:: ?|[.;h])[0-5]\d)(?::\d\d)?(?!\d)/,
 		/(?<meridiem>(?<![\p{L}\p{M}])[ap](?:\. ?| )?m\b\.?)(?![\p{L}\p{M}])/,
 		/(?<ordinal>\d\d?)(?:[°ºª]|(?:er[oa]?|r[oa]|d[oa]|t[oa]|v[oa]|m[oa]|st|nd|rd|th)\b)/,

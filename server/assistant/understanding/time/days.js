@@ -125,7 +125,7 @@ export const DAY_MEANINGS = {
 		return { days: nextDate({ date, month, year: year < 100 ? 2000 + year : year }, today) };
 	},
 	holiday(words, { today }) {
-		const { word } = words.find((token) => tables().holiday.has(token.word));
+		const { word } = words.findLast((token) => tables().holiday.has(token.word));
 		const [date, month] = tables().holiday.get(word).split('-').map(Number);
 		return { days: nextDate({ date, month }, today) };
 	},
@@ -186,7 +186,11 @@ export const DAY_MEANINGS = {
 	}),
 	weekdayOfMonth: partOfMonth((days, words) => {
 		const weekday = lookUp('weekday', words);
-		const fitting = days.filter((day) => weekday === undefined || weekdayOf(day) === weekday);
+		const fitting = days.filter((day) =>
+			weekday === undefined
+				? !has('workweek', words) || weekdayOf(day) < SATURDAY
+				: weekdayOf(day) === weekday,
+		);
 		return [fitting.at(ordinalIn(words)) ?? fitting.at(-1)];
 	}),
 	payday(words, { today }) {
@@ -197,6 +201,7 @@ export const DAY_MEANINGS = {
 		return stretch(daysAhead(dayOf(dateOf(today).year + 1, 1, 1)));
 	},
 	// These lean on an earlier mention, which references.js supplies.
+	sameWeek: () => ({ days: [], shift: 0, isWeek: true }),
 	sameDay: () => ({ days: [], shift: 0 }),
 	dayAfter: () => ({ days: [], shift: 1 }),
 	dayBefore: () => ({ days: [], shift: -1 }),

@@ -11,11 +11,11 @@ function lastDays(earlier, today) {
 	return days.length ? { days, frame: days } : undefined;
 }
 
-function shiftedDays({ shift }, earlier, { today, offered }) {
+function shiftedDays({ shift, isWeek }, earlier, { today, offered }) {
 	const offeredDays = [...new Set(offered.map(({ day }) => day))];
 	const anchor = lastDays(earlier, today) ?? (offeredDays.length === 1 && { days: offeredDays });
-	if (shift === 7 && (!anchor || anchor.frame)) {
-		const days = weekOf((anchor ? anchor.days[0] : today) + 7);
+	if ((isWeek && anchor) || (shift === 7 && (!anchor || anchor.frame))) {
+		const days = weekOf((anchor ? anchor.days[0] : today) + shift);
 		return { days, frame: days };
 	}
 	if (!anchor) return shift === 1 ? { days: [today + 1] } : undefined;
@@ -34,6 +34,8 @@ function anchorTimes(earlier, others, offered) {
 function shiftedHours({ direction, step }, earlier, others, { offered }) {
 	const isSpelledOut = withRole(others, 'wanted').some((other) => other.clock || other.range);
 	if (direction && isSpelledOut) return undefined;
+	const lastHours = earlier.find(({ kind }) => kind === 'hour');
+	if (!direction && lastHours?.range) return { range: lastHours.range };
 	const times = anchorTimes(earlier, others, offered);
 	const [first, last] = [Math.min(...times), Math.max(...times)];
 	if (!direction || step) {

@@ -85,6 +85,10 @@ function settleMove(runs, tokens) {
 	});
 }
 
+/** Dictating, people repeat the day that they settle on: "el lunes, no, el martes, el martes". */
+const isSaidTwice = (one, next) =>
+	one.weekday !== undefined && next?.start === one.end && next.weekday === one.weekday;
+
 /** "El martes, no, perdón, el miércoles": a correction withdraws what it replaces. */
 function withdrawCorrected(mentions, tokens) {
 	return mentions.map((one, index) => {
@@ -95,7 +99,8 @@ function withdrawCorrected(mentions, tokens) {
 			!(one.range && other.clock) &&
 			other.role === 'wanted' &&
 			(has('correction', tokens.slice(mentions[at - 1].end, other.start)) ||
-				opensWith('preferring', tokens.slice(other.end)));
+				opensWith('preferring', tokens.slice(other.end)) ||
+				isSaidTwice(other, mentions[at + 1]));
 		const isWithdrawn = one.role === 'wanted' && !one.isAvailability && mentions.some(isCorrection);
 		return isWithdrawn ? { ...one, role: 'past' } : one;
 	});

@@ -1,18 +1,19 @@
-import { has, hide, reach, scan, wordsBeyond } from '../text/phrases.js';
+import { consistsOf, has, hide, reach, scan, wordsBeyond } from '../text/phrases.js';
 
 const CUES = ['replacing', 'existing', 'bygone', 'wanting', 'refusing', 'excepting', 'turning'];
 const FURTHEST_LEAD = 6;
 const FURTHEST_TRAIL = 2;
 const LONGEST_SHORT_THOUGHT = 12;
 
-// A lone "no" refuses only the time that it directly follows.
-const reachOf = (cue, tokens) =>
-	cue.end - cue.start === 1 && tokens[cue.start].word === 'no' ? 0 : FURTHEST_TRAIL;
+// A lone "no" refuses only the time that it touches.
+const isLoneNo = ({ start, end }, tokens) => end - start === 1 && tokens[start].word === 'no';
 const isPoint = (one) => Boolean(one.clock) || (one.kind === 'day' && !one.frame);
 
 /** "En vez del viernes a las 6 el lunes a las 5" holds two times with only an article between. */
 function startsAfresh(run, one, tokens) {
 	if (one.kind !== run.at(-1).kind && tokens[run.at(-1).end].word === 'y') return true;
+	if (one.range && run.at(-1).range && one.link === 'and' && one.half !== run.at(-1).half)
+		return true;
 	if (one.frame && run.at(-1).days && !run.at(-1).every && !run.at(-1).frame && one.link === 'and')
 		return true;
 	const between = tokens.slice(run.at(-1).end, one.start + 1);
@@ -80,14 +81,22 @@ export function runsOf(mentions, tokens, { isChoosing }) {
 		const before = cues.filter((cue) => cue.end > floor && cue.end <= start);
 		const lead = before.at(-1);
 		const trail = cues.find((cue) => cue.start >= end && cue.start < ceiling);
-		const near = lead && start - lead.end <= FURTHEST_LEAD ? lead : undefined;
+		const leads =
+			lead &&
+			(isLoneNo(lead, tokens)
+				? consistsOf(['timeFiller'], rest.slice(lead.end, start))
+				: start - lead.end <= FURTHEST_LEAD);
+		const near = leads ? lead : undefined;
 		const thought = rest.slice(from, to);
 		return {
 			mentions: group,
 			start,
 			end,
 			lead: near,
-			trail: trail && trail.start - end <= reachOf(trail, tokens) ? trail : undefined,
+			trail:
+				trail && trail.start - end <= (isLoneNo(trail, tokens) ? 0 : FURTHEST_TRAIL)
+					? trail
+					: undefined,
 			emphasis:
 				index > 0 && has('correction', rest.slice(groups[index - 1].at(-1).end, start).slice(-3))
 					? 2

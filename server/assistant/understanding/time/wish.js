@@ -22,7 +22,7 @@ function relativeWish({ references, mentions, offered }) {
 	const isAnchored = offered.length > 0 || mentions.some(({ clock }) => clock);
 	const direction = references.find((one) => one.direction)?.direction;
 	return {
-		...(references.some(({ shift }) => shift === 0) && { sameDay: true }),
+		...(references.some(({ list }) => list === 'sameDay') && { sameDay: true }),
 		...(references.some((one) => one.direction === 0) && { sameHour: true }),
 		...(direction && !isAnchored && { shift: direction > 0 ? 'later' : 'earlier' }),
 	};
