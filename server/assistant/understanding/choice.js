@@ -49,13 +49,23 @@ function onlyOne(fitting, chosenBy) {
 function byTime(wanted, tokens, slots, today) {
 	const isOpen = (one, index) =>
 		one.bound || one.direction || one.link === 'range' || (index > 0 && isAlternative(one));
-	if (!wanted.length || wanted.some(isOpen)) return undefined;
+	if (wanted.some(isOpen)) return undefined;
 	const namesClock = wanted.some(({ clock }) => clock);
 	const namesDay = wanted.some(
 		(one) => one.days?.length <= 2 && !one.frame && one.list !== 'weekend',
 	);
 	if (!namesClock && !namesDay && !has('pointing', tokens)) return undefined;
 	return onlyOne(slotsFitting(wanted, slots, today), namesClock ? 'time' : 'day');
+}
+
+/** "Las de las 11 no, la otra sí." */
+function byElimination(mentions, tokens, slots, today) {
+	if (!mentions.length || !has('remainingOne', tokens)) return undefined;
+	const refused = slotsFitting(mentions, slots, today);
+	return onlyOne(
+		slots.filter((slot) => !refused.includes(slot)),
+		'day',
+	);
 }
 
 function byPlace(words, wanted, slots, today) {
@@ -99,6 +109,7 @@ export function readChoice(tokens, { wanted, mentions, today, offered }) {
 			mentions.filter((one) => !isPlace(one)),
 		),
 	);
+	if (!places.length && !times.length) return byElimination(mentions, tokens, slots, today);
 	if (!places.length) return byTime(times, tokens, slots, today);
 	const distinct = new Set(places.map((words) => placeIn(words, slots.length)));
 	if (distinct.size > 1 || distinct.has(undefined) || distinct.has(0)) return undefined;

@@ -8,7 +8,7 @@ function answerToSlots({ tokens, time, cues, topics }) {
 	if (cues.asksOwn && cues.owns) return undefined;
 	const picked = readChoice(tokens, time);
 	if (picked) return { intent: 'choose', ...picked };
-	if (topics.length > 0 && !cues.books && !has('turningDown', tokens)) {
+	if (topics.length > 0 && !cues.books && !has('askingMore', tokens)) {
 		return time.wanted.length && topics[0] === 'hours'
 			? { intent: 'book' }
 			: { intent: 'practice_info' };
@@ -51,7 +51,7 @@ function smallTalk(tokens) {
 	return has('greeting', tokens) ? 'greeting' : undefined;
 }
 
-function asksOnlyAboutPractice({ tokens, time, cues, topics }, scheduling) {
+function asksOnlyAboutPractice({ time, cues, topics }, scheduling) {
 	if (!topics.length || cues.booksOutright) return false;
 	if (scheduling === 'my_appointment') return !topics.includes('hours') && !cues.asksOwn;
 	return !scheduling || (scheduling === 'book' && !time.wanted.length);
@@ -65,6 +65,7 @@ function unprompted(message) {
 	if (consistsOf(['thanking', 'greeting', 'acknowledging', 'courtesy'], tokens)) {
 		return { intent: smallTalk(tokens) ?? 'greeting' };
 	}
+	if (has('perhapsNeedingPerson', tokens)) return { intent: 'human', isWeak: true };
 	const guess = time.mentions.length || time.references.length || mode ? 'book' : smallTalk(tokens);
 	return { intent: guess ?? 'other', isWeak: true };
 }

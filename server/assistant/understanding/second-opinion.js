@@ -2,7 +2,7 @@ import { classify } from './classifier/classifier.js';
 import { has, reach } from './text/phrases.js';
 
 // The probability at which the classifier overrules each kind of verdict of the rules.
-const EMERGENCY_OVER = { nothing: 0.25, clinical: 0.25, weak: 0.45, firm: 0.55, veryFirm: 0.6 };
+const EMERGENCY_OVER = { nothing: 0.25, clinical: 0.33, weak: 0.45, firm: 0.55, veryFirm: 0.6 };
 const HEALTH_OVER = { nothing: 0.4, weak: 0.55, firm: 0.7, veryFirm: 0.87 };
 const ASIDE_DISCOUNT = 0.17;
 const SHORTEST_ASIDE = 4;

@@ -195,7 +195,7 @@ export const DAY_MEANINGS = {
 	}),
 	payday(words, { today }) {
 		const day = daysAhead(today).find((one) => [1, 16].includes(dateOf(one + 1).date));
-		return { days: [day, day + 1] };
+		return single(day);
 	},
 	nextYear(words, { today }) {
 		return stretch(daysAhead(dayOf(dateOf(today).year + 1, 1, 1)));
@@ -205,5 +205,10 @@ export const DAY_MEANINGS = {
 	sameDay: () => ({ days: [], shift: 0 }),
 	dayAfter: () => ({ days: [], shift: 1 }),
 	dayBefore: () => ({ days: [], shift: -1 }),
+	daysMoved(words) {
+		const length = countIn(words) * (has('weekWord', words) ? 7 : 1);
+		return { days: [], shift: has('backwards', words) ? -length : length };
+	},
+	afterThat: () => ({ days: [], shift: 0, bound: 'boundAfter' }),
 	weekAfter: () => ({ days: [], shift: 7 }),
 };

@@ -64,8 +64,10 @@ export function hoursOf(mentions) {
 		const next = [spanOf(one)];
 		// "Temprano, como a las 11": the clock says what the patient means by the vaguer word.
 		if (isExact(one) && !isAlternative(one) && !all.slice(0, index).some(isExact)) return next;
-		const both =
-			isAlternative(one) || (isExact(one) && isExact(all[index - 1])) ? [] : intersect(spans, next);
+		const isBetweenLimits =
+			one.bound && all[index - 1]?.bound && one.bound !== all[index - 1].bound;
+		const addsUp = isAlternative(one) ? !isBetweenLimits : isExact(one) && isExact(all[index - 1]);
+		const both = addsUp ? [] : intersect(spans, next);
 		return both.length ? both : union([...spans, ...next]);
 	}, []);
 }

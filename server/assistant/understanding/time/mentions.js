@@ -119,11 +119,19 @@ function namedIn(tokens, context) {
 	let month;
 	for (const span of scan(LISTS, tokens).slice(0, MOST_MENTIONS)) {
 		if (span.list === 'notATime') continue;
-		const one = mention(span.list, tokens, span, { ...context, month });
+		// After a week was named, "la del 22" is that date's week.
+		const isWeek =
+			span.list === 'dateNamed' &&
+			named.at(-1)?.list.endsWith('Week') &&
+			tokens[span.start].word === 'del' &&
+			tokens[span.start - 1].word === 'la';
+		const one = mention(isWeek ? 'weekOfDate' : span.list, tokens, span, { ...context, month });
 		if (MONTH_LISTS.includes(span.list) && one.days.length) month = dateOf(one.days[0]);
 		named.push(...((!month && asWeekdayAndHour(one, tokens, context)) || [one]));
 	}
-	return named;
+	// Beside another day, "ahorita" only means "these days".
+	const namesOtherDay = named.some(({ days }) => days?.length && !days.includes(context.today));
+	return named.filter(({ list }) => list !== 'rightNow' || !namesOtherDay);
 }
 
 /** Every day and hour that the text names, in order, each with its link to the one before. */
@@ -134,6 +142,15 @@ export function findMentions(tokens, context) {
 	for (const found of all.slice(0, MOST_MENTIONS)) {
 		const previous = mentions.at(-1);
 		if (previous?.end > found.start) continue;
+		// Dictating, people repeat the day that they settle on: "el lunes, no, el martes, el martes".
+		if (
+			previous?.end === found.start &&
+			found.weekday !== undefined &&
+			previous.weekday === found.weekday
+		) {
+			Object.assign(previous, { end: found.end, isRepeated: true });
+			continue;
+		}
 		const one = withBound(found, previous?.end ?? 0, tokens);
 		mentions.push({ ...one, link: previous && linkBetween(previous, one, tokens) });
 	}

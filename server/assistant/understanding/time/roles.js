@@ -23,7 +23,11 @@ const sharesKind = (run, other) => run.mentions.some(({ kind }) => hasKind(other
 function roleOf(run, previous, next) {
 	if (opensWith('goneBy', run.after)) return { role: 'past' };
 	if (opensWith('whenBooked', run.after)) return { role: 'old' };
-	if (run.mentions[0].isAvailability) return { role: 'wanted' };
+	if (
+		run.mentions[0].isAvailability ||
+		(run.mentions[0].isRepeated && !ROLE_OF_TRAIL[run.trail?.list])
+	)
+		return { role: 'wanted' };
 	const isLeadTaken = run.lead && run.lead === previous?.spent;
 	const isAffirmed = opensWith('affirming', run.after);
 	// "Mañana no llego a las 4" refuses one time, given in two parts.
@@ -40,6 +44,7 @@ function roleOf(run, previous, next) {
 	const leadsNext = run.trail && next?.lead === run.trail && next.start - run.trail.end <= 1;
 	if (led)
 		return { role: led, spent: opensWith('affirming', next?.after ?? []) ? run.trail : undefined };
+	if (run.lead?.list === 'wanting' && run.trail?.start > run.end + 1) return { role: 'wanted' };
 	const hasOwnVerb = run.lead?.list === 'wanting' && run.trail?.end - run.trail?.start > 1;
 	if (
 		!trailed ||
@@ -85,10 +90,6 @@ function settleMove(runs, tokens) {
 	});
 }
 
-/** Dictating, people repeat the day that they settle on: "el lunes, no, el martes, el martes". */
-const isSaidTwice = (one, next) =>
-	one.weekday !== undefined && next?.start === one.end && next.weekday === one.weekday;
-
 /** "El martes, no, perdón, el miércoles": a correction withdraws what it replaces. */
 function withdrawCorrected(mentions, tokens) {
 	return mentions.map((one, index) => {
@@ -100,7 +101,7 @@ function withdrawCorrected(mentions, tokens) {
 			other.role === 'wanted' &&
 			(has('correction', tokens.slice(mentions[at - 1].end, other.start)) ||
 				opensWith('preferring', tokens.slice(other.end)) ||
-				isSaidTwice(other, mentions[at + 1]));
+				other.isRepeated);
 		const isWithdrawn = one.role === 'wanted' && !one.isAvailability && mentions.some(isCorrection);
 		return isWithdrawn ? { ...one, role: 'past' } : one;
 	});
@@ -110,8 +111,14 @@ function withdrawCorrected(mentions, tokens) {
 function setAsidePassing(runs, { moves }) {
 	const wanted = runs.filter(({ role }) => role === 'wanted');
 	// "O si no el jueves" is asked for as much as what it is an alternative to.
-	const emphasisOf = (run) =>
-		isAlternative(run.mentions[0]) && wanted.length > 1 && run !== wanted[0] ? 2 : run.emphasis;
+	const emphasisOf = (run) => {
+		const at = wanted.indexOf(run);
+		const partners = [
+			isAlternative(run.mentions[0]) && wanted[at - 1],
+			wanted[at + 1] && isAlternative(wanted[at + 1].mentions[0]) && wanted[at + 1],
+		];
+		return Math.max(run.emphasis, ...partners.filter(Boolean).map(({ emphasis }) => emphasis));
+	};
 	const strongest = (kinds) =>
 		Math.max(
 			0,

@@ -1,4 +1,5 @@
 import { consistsOf, has, hide, reach, scan, wordsBeyond } from '../text/phrases.js';
+import { isAlternative } from './mentions.js';
 
 const CUES = ['replacing', 'existing', 'bygone', 'wanting', 'refusing', 'excepting', 'turning'];
 const FURTHEST_LEAD = 6;
@@ -11,13 +12,17 @@ const isPoint = (one) => Boolean(one.clock) || (one.kind === 'day' && !one.frame
 
 /** "En vez del viernes a las 6 el lunes a las 5" holds two times with only an article between. */
 function startsAfresh(run, one, tokens) {
+	if (one.isRepeated) return true;
 	if (one.kind !== run.at(-1).kind && tokens[run.at(-1).end].word === 'y') return true;
 	if (one.range && run.at(-1).range && one.link === 'and' && one.half !== run.at(-1).half)
 		return true;
 	if (one.frame && run.at(-1).days && !run.at(-1).every && !run.at(-1).frame && one.link === 'and')
 		return true;
 	const between = tokens.slice(run.at(-1).end, one.start + 1);
-	const repeats = run.some((other) => other.kind === one.kind && isPoint(other) && !other.bound);
+	const sinceAlternative = run.slice(Math.max(0, run.findLastIndex(isAlternative)));
+	const repeats = sinceAlternative.some(
+		(other) => other.kind === one.kind && isPoint(other) && !other.bound,
+	);
 	const isRenaming = run.at(-1).list === 'today' || run.at(-1).list === 'tomorrow';
 	const isBare =
 		one.link === 'and' && !has('alternative', between) && !has('towards', between.slice(0, -1));
@@ -54,11 +59,21 @@ function thoughtAround({ start, end }, tokens) {
 /** 2 for a time that is plainly asked for, 1 for one near a request, 0 for one told in passing. */
 function emphasisOf({ lead, trail, thought, after }) {
 	const otherWords = wordsBeyond(['besideWish', 'timeFiller', 'turning', 'courtesy'], thought);
-	const isBare = otherWords === 0 || (otherWords === 1 && !has('negator', thought));
 	const isLed = lead?.list === 'wanting' || (lead?.list === 'turning' && has('wanting', thought));
 	const isTrailed = trail?.list === 'wanting' && thought.length <= LONGEST_SHORT_THOUGHT;
-	if (isBare || isLed || isTrailed || reach('affirming', after, 0) > 0) return 2;
-	return thought[0].clause.asks || has('wanting', thought) || otherWords <= 2 ? 1 : 0;
+	if (
+		otherWords === 0 ||
+		isLed ||
+		isTrailed ||
+		reach('affirming', after, 0) > 0 ||
+		reach('preferring', after, 0) > 0
+	)
+		return 2;
+	return thought[0].clause.asks ||
+		has('wanting', thought) ||
+		(otherWords <= 2 && !has('negator', thought))
+		? 1
+		: 0;
 }
 
 /**
@@ -98,7 +113,8 @@ export function runsOf(mentions, tokens, { isChoosing }) {
 					? trail
 					: undefined,
 			emphasis:
-				index > 0 && has('correction', rest.slice(groups[index - 1].at(-1).end, start).slice(-3))
+				group[0].isRepeated ||
+				(index > 0 && has('correction', rest.slice(groups[index - 1].at(-1).end, start).slice(-3)))
 					? 2
 					: emphasisOf({ lead: near, trail, thought, after: rest.slice(end, to) }),
 			after: rest.slice(end, to),
