@@ -24,9 +24,15 @@ async function insertJobs(tx, jobs) {
 	}
 }
 
-/** One job for each of the practice's offsets. */
-export const planReminders = (tx, practice, appointment) =>
-	insertJobs(tx, jobsFor(tx, practice.reminderOffsetsHours, appointment));
+/** One job for each offset. They may just have changed, so they are read under the agenda's lock. */
+export async function planReminders(tx, appointment) {
+	const { reminderOffsetsHours } = await tx.db
+		.selectFrom('professionals')
+		.select('reminderOffsetsHours')
+		.where('id', '=', appointment.professionalId)
+		.executeTakeFirst();
+	await insertJobs(tx, jobsFor(tx, reminderOffsetsHours, appointment));
+}
 
 /** Skips the appointment's pending jobs: all, or those due before `before`. */
 export const skipReminders = (tx, appointmentId, reason, before) =>

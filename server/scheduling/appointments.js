@@ -52,7 +52,7 @@ async function apply(tx, practice, before, { change, by, values, editedAt }) {
 	const noticeState = by === 'calendar' ? postponedNotice(tx, before, editedAt) : NO_NOTICE_PENDING;
 	const appointment = await update(tx, before.id, { ...values, ...noticeState, status: change });
 	if (change !== 'booked') await stopReminding(tx, appointment, change);
-	if (change !== 'cancelled') await planReminders(tx, practice, appointment);
+	if (change !== 'cancelled') await planReminders(tx, appointment);
 
 	const soonest = Math.min(before.startAt, appointment.startAt);
 	if (by === 'patient' && soonest - tx.now <= ALERT_WITHIN) {
@@ -61,6 +61,14 @@ async function apply(tx, practice, before, { change, by, values, editedAt }) {
 	if (by !== 'professional') return appointment;
 	return { ...appointment, notice: await notifyPatient(tx, practice, appointment, change) };
 }
+
+/** The professional may have connected another Google account while the event was being written. */
+const isInPresentCalendar = (db, { professionalId, googleSub }) =>
+	db
+		.selectFrom('calendarConnections')
+		.select('professionalId')
+		.where((eb) => eb.and({ professionalId, googleSub }))
+		.executeTakeFirst();
 
 /** Turns a hold whose event is written into its appointment. Null if it was overtaken meanwhile. */
 export async function completeHold(tx, practice, hold, by) {
@@ -72,6 +80,10 @@ export async function completeHold(tx, practice, hold, by) {
 		return null;
 	}
 	if (current.status !== 'held') return current;
+	if (!(await isInPresentCalendar(tx.db, hold))) {
+		await releaseHold(tx, hold);
+		return null;
+	}
 	if (!hold.movesId) return apply(tx, practice, hold, { change: 'booked', by });
 
 	const before = await lockLive(tx, practice, hold.movesId);

@@ -29,13 +29,16 @@ export const conflict = (code) => new Refusal(409, code, CONFLICTS[code]);
 export const findAppointment = async (db, practice, id) =>
 	found(await selectAppointments(db, practice.id).where('a.id', '=', id).executeTakeFirst());
 
+// Google keeps whole seconds, and a sync would take the lost fraction for a move.
+const startOf = (text) => new Date(text).setUTCMilliseconds(0);
+
 function requireAhead(appointment, now) {
 	if (!LIVE_STATUSES.includes(appointment.status)) throw conflict('not_live');
 	if (appointment.startAt <= now) throw conflict('already_started');
 }
 
 async function takeTime(core, practice, { start, clientId = randomUUID(), ...request }) {
-	const instant = Date.parse(start);
+	const instant = startOf(start);
 	const { hold, problem } = await secureTime(core, practice, {
 		...request,
 		start: instant,
@@ -68,7 +71,7 @@ export async function bookForPatient(core, practice, { patientId, mode, ...time 
 export async function moveForPatient(core, practice, id, time) {
 	const moving = await findAppointment(core.db, practice, id);
 	requireAhead(moving, core.clock.now());
-	if (Date.parse(time.start) === moving.startAt.getTime()) return moving;
+	if (startOf(time.start) === moving.startAt.getTime()) return moving;
 	const patient = { id: moving.patientId, name: moving.patientName };
 	return takeTime(core, practice, { ...time, patient, moving, mode: moving.mode });
 }
