@@ -33,7 +33,7 @@ export function read(text, { timezone, writtenAt, expecting = null, offered }) {
 		...reading,
 		name: name && tidyName(name),
 		about: toInstants(about),
-		wish: windows?.length > 0 ? { ...wish, windows: toInstants(windows) } : undefined,
+		wish: wish && { ...wish, windows: toInstants(windows ?? []) },
 	};
 }
 

@@ -6,7 +6,7 @@ import * as replies from '../replies/booking.js';
 import { modesOffered } from '../replies/general.js';
 import { handOff, staleButton } from './fallbacks.js';
 import { andThen, ask, leadWith, tell, withoutQuestion } from './state.js';
-import { joinWishes, stillAhead, wishForDayOf, wishForTime } from './wish.js';
+import { joinWishes, relativeTo, stillAhead, wishForDayOf, wishForTime } from './wish.js';
 
 const MOST_BOOKED_ALONE = 6;
 
@@ -37,7 +37,7 @@ function obstacle(s, goal) {
 
 /** The next step towards a booking or a move: ask the mode, or look for slots. */
 export function pursue(s, wanted) {
-	const { modes } = s.practice;
+	const { modes, timezone } = s.practice;
 	const blocked = obstacle(s, wanted);
 	if (blocked) return blocked;
 
@@ -45,10 +45,13 @@ export function pursue(s, wanted) {
 	if (!isOffered && modes.length > 1) {
 		return ask(s, 'mode', replies.modeQuestion(s.practice, wanted), { goal: wanted });
 	}
-	const goal = { ...wanted, mode: isOffered ? wanted.mode : modes[0] };
+	const moving = movingIn(s, wanted);
+	const wish =
+		wanted.wish && relativeTo(timezone, (moving ?? s.appointments[0])?.startAt, wanted.wish);
+	const goal = { ...wanted, wish, mode: isOffered ? wanted.mode : modes[0] };
 	return withoutQuestion({
 		lead: wanted.mode && !isOffered && !s.reading.topics ? modesOffered(s.practice) : '',
-		action: { type: 'offer', goal, moving: movingIn(s, goal) },
+		action: { type: 'offer', goal, moving },
 		dialogue: { goal },
 	});
 }

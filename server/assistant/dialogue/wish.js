@@ -1,6 +1,7 @@
 // A wish is `{ windows, namesDay, namesHour, latest }`, with its windows in epoch milliseconds.
+// It may also be relative to an appointment: `sameDay`, `sameHour`, or a `shift`, earlier or later.
 import { DAY, MINUTE } from '#server/clock';
-import { localMidnight, toInstant } from '#server/scheduling/zone';
+import { localMidnight, toInstant, toLocal } from '#server/scheduling/zone';
 
 export function wishForDayOf(timezone, instant) {
 	const midnight = localMidnight(timezone, instant);
@@ -39,3 +40,34 @@ export function joinWishes(timezone, earlier, latest) {
 }
 
 export const stillAhead = (wish, now) => (wish?.windows.some(({ to }) => to > now) ? wish : null);
+
+function localDaysIn(timezone, windows) {
+	const days = new Set();
+	for (const { from, to } of windows) {
+		const last = localMidnight(timezone, to - 1);
+		for (let day = localMidnight(timezone, from); day <= last; day += DAY) days.add(day);
+	}
+	return [...days];
+}
+
+/** Makes "el jueves a la misma hora" or "más tarde" definite, given the appointment's `start`. */
+export function relativeTo(timezone, start, { sameDay, sameHour, shift, ...wish }) {
+	if (!start || !(sameDay || sameHour || shift)) return wish.windows.length > 0 ? wish : null;
+	const ownDay = localMidnight(timezone, start);
+	const time = toLocal(timezone, start) - ownDay;
+	const named = wish.namesDay ? localDaysIn(timezone, wish.windows) : [ownDay];
+	const sameWeekday = sameDay ? named.filter((day) => (day - ownDay) % (7 * DAY) === 0) : [];
+
+	const shifted = { later: [time + MINUTE, DAY], earlier: [0, time] }[shift];
+	const [from, to] = shifted ?? (sameHour ? [time, time + MINUTE] : [0, DAY]);
+	const windows = (sameWeekday.length > 0 ? sameWeekday : named).map((day) => ({
+		from: toInstant(timezone, day + from),
+		to: toInstant(timezone, day + to),
+	}));
+	const narrowed = shifted || sameHour ? [] : intersect(wish.windows, windows);
+	return {
+		windows: narrowed.length > 0 ? narrowed : windows,
+		namesDay: true,
+		latest: shift === 'earlier',
+	};
+}
