@@ -2,6 +2,7 @@ import { checkReceipts } from '#server/alerts/receipts';
 import { sendAlerts } from '#server/alerts/send';
 import { takeTurns } from '#server/assistant/turn';
 import { sendMessages } from '#server/outbox/sender';
+import { forgetStranger } from '#server/patients/persons';
 import { tendPractice } from '#server/scheduling/practice-job';
 import { runUpkeep } from './upkeep.js';
 
@@ -14,5 +15,6 @@ export const JOBS = {
 	practices: { concurrency: 32, run: tendPractice },
 	alerts: { concurrency: 16, run: sendAlerts },
 	receipts: { concurrency: 2, run: checkReceipts },
+	strangers: { concurrency: 2, run: forgetStranger },
 	upkeep: { concurrency: 1, run: runUpkeep },
 };

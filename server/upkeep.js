@@ -6,7 +6,6 @@ import { DAY, HOUR, later } from './clock.js';
 const WITHOUT_CONSENT = 30 * DAY;
 // WhatsApp redelivers a webhook for 7 days, and retries an undelivered message for 30.
 const DELIVERY_MEMORY = 30 * DAY;
-const STRANGERS = DAY;
 
 async function purge(tx) {
 	const before = (age) => later(tx.now, -age);
@@ -14,9 +13,9 @@ async function purge(tx) {
 		delete from patients p using conversations c
 		where c.patient_id = p.id and p.consent_at is null
 			and p.created_at < ${before(WITHOUT_CONSENT)} and c.last_message_at < ${before(WITHOUT_CONSENT)}
-		returning p.id as patient_id, c.id as conversation_id, p.professional_id
+		returning p.id as patient_id, c.id as conversation_id, p.professional_id, p.person_id
 	`.execute(tx.db);
-	for (const { professionalId, ...ids } of unconsented)
+	for (const { professionalId, personId, ...ids } of unconsented)
 		tx.announce(professionalId, 'patient:erased', ids);
 
 	await tx.db.deleteFrom('seenMessages').where('seenAt', '<', before(DELIVERY_MEMORY)).execute();
@@ -30,14 +29,9 @@ async function purge(tx) {
 		.where('state', '=', 'accepted')
 		.where('createdAt', '<', before(DELIVERY_MEMORY))
 		.execute();
-
-	const { rows: strangers } = await sql`
-		select id from persons w where last_wrote_at < ${before(STRANGERS)}
-			and not exists (select from patients where person_id = w.id)
-	`.execute(tx.db);
 	await forgetStrangers(
 		tx,
-		strangers.map(({ id }) => id),
+		unconsented.map(({ personId }) => personId),
 	);
 }
 

@@ -2,6 +2,7 @@
 import { DAY, later } from '#server/clock';
 import { mayReplyAutomatically } from '#server/outbox/pace';
 import { postMessage } from '#server/outbox/post';
+import { forgetLater } from '#server/patients/persons';
 import { isGesture } from './dialogue/decide.js';
 import { readWithoutContext } from './reading.js';
 import { emergency } from './replies/safety.js';
@@ -32,6 +33,7 @@ export async function answerUnplaced(tx, message, threads) {
 		.where('awaitsPractice', '=', false)
 		.returning('id')
 		.executeTakeFirst();
+	if (threads.length === 0) forgetLater(tx, personId);
 	if (!taken || isGesture(message)) return;
 	if (holds) tx.wakeAt('turns', personId, later(message.receivedAt, HOLD_FOR));
 

@@ -1,5 +1,6 @@
 // A person is one WhatsApp user, known by phone, by user id, or by both.
 import { sql } from 'kysely';
+import { DAY, later } from '#server/clock';
 import { lock } from '#server/db/transaction';
 import { phoneKey } from '#server/services/whatsapp/phone';
 import { mergePersons } from './merge.js';
@@ -31,7 +32,7 @@ async function findAsOne(tx, identities) {
 
 /** Notes that someone wrote, which opens their 24-hour window, and resolves their id. */
 export async function notePersonWrote(tx, { sender, phoneNumberId, sentAt }) {
-	const values = { ...columnsOf(sender), phoneNumberId, lastWroteAt: tx.now };
+	const values = { ...columnsOf(sender), phoneNumberId };
 	const touch = (match) =>
 		tx.db
 			.updateTable('persons')
@@ -76,3 +77,17 @@ export async function forgetStrangers(tx, personIds) {
 			and not exists (select from inbound where person_id = w.id and not awaits_practice)
 	`.execute(tx.db);
 }
+
+/** A stranger is remembered for a day, which is what keeps the limit on replies to them. */
+export const forgetLater = (tx, personId) => tx.wakeAt('strangers', personId, later(tx.now, DAY));
+
+/** The handler of the 'strangers' queue. */
+export const forgetStranger = (core, personId) =>
+	core.transact(async (tx) => {
+		await forgetStrangers(tx, [personId]);
+		const { rows } = await sql`
+			select from persons w where id = ${personId}
+				and not exists (select from patients where person_id = w.id)
+		`.execute(tx.db);
+		if (rows.length > 0) forgetLater(tx, personId);
+	});

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import pLimit from 'p-limit';
 import { loadPractice } from '#server/accounts/practice';
 import { runCalendarTasks } from '#server/calendar/task-runner';
 import { syncCalendar } from '#server/calendar/sync';
@@ -7,8 +8,11 @@ import { lockAgenda } from './agenda-lock.js';
 import { releaseStaleHolds } from './holds.js';
 import { sendDueNotices } from './notices.js';
 
+// When many practices remind at once, their transactions must not take every connection from replies.
+const aFewAtATime = pLimit(3);
+
 /** When the practice next has something for Google, a sync, or something to tell a patient. */
-async function nextWork(db, { id }) {
+async function nextWork(db, id) {
 	const { rows } = await sql`
 		select
 			(select min(t.due_at) from calendar_tasks t
@@ -25,6 +29,19 @@ async function nextWork(db, { id }) {
 	return rows[0];
 }
 
+async function sendAndRearm(tx, id, { mayTell }) {
+	let next = await nextWork(tx.db, id);
+	if (mayTell && next.messageAt && next.messageAt <= tx.now) {
+		await lockAgenda(tx, id);
+		const practice = await loadPractice(tx.db, id);
+		if (!practice) return;
+		await sendDueNotices(tx, practice);
+		await sendDueReminders(tx, practice);
+		next = await nextWork(tx.db, id);
+	}
+	for (const instant of Object.values(next)) if (instant) tx.wakeAt('practices', id, instant);
+}
+
 /**
  * Everything that a practice does unprompted. It is one job so that a sync never overlaps our own
  * calendar writes, and so that notices and reminders always follow a fresh look at the calendar.
@@ -35,23 +52,12 @@ export async function tendPractice(core, professionalId) {
 	const isDue = (instant) => instant && instant <= core.clock.now();
 
 	await releaseStaleHolds(core, professionalId);
-	const { taskAt, syncAt, messageAt } = await nextWork(core.db, practice);
+	const { taskAt, syncAt, messageAt } = await nextWork(core.db, professionalId);
 	if (isDue(taskAt)) await runCalendarTasks(core, practice);
 	const synced = syncAt && (isDue(syncAt) || isDue(messageAt));
 	if (synced) await syncCalendar(core, practice);
 
-	await core.transact(async (tx) => {
-		let next = await nextWork(tx.db, practice);
-		if (isDue(next.messageAt) && (synced || !syncAt)) {
-			await lockAgenda(tx, professionalId);
-			const current = await loadPractice(tx.db, professionalId);
-			if (!current) return;
-			await sendDueNotices(tx, current);
-			await sendDueReminders(tx, current);
-			next = await nextWork(tx.db, practice);
-		}
-		for (const instant of Object.values(next)) {
-			if (instant) tx.wakeAt('practices', professionalId, instant);
-		}
-	});
+	await aFewAtATime(() =>
+		core.transact((tx) => sendAndRearm(tx, professionalId, { mayTell: synced || !syncAt })),
+	);
 }

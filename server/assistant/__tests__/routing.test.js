@@ -123,3 +123,19 @@ test("a button made up for someone else's appointment changes nothing", async ()
 	}
 	assert.deepEqual(await practice.appointments(), [appointment]);
 });
+
+test('a stranger is forgotten after a day', async () => {
+	const stranger = world.patient();
+	const isRemembered = async () =>
+		Boolean(
+			await world.core.db
+				.selectFrom('persons')
+				.select('id')
+				.where('waId', '=', stranger.from)
+				.executeTakeFirst(),
+		);
+	await stranger.say('hola');
+	assert.equal(await isRemembered(), true);
+	await world.advance(24 * HOUR);
+	assert.equal(await isRemembered(), false);
+});

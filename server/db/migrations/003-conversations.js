@@ -6,7 +6,6 @@ export const statements = [
 		wa_id text,
 		user_id text unique,
 		phone_number_id text not null,
-		last_wrote_at timestamptz not null,
 		window_opened_at timestamptz,
 		paced_until timestamptz,
 		check (phone is not null or user_id is not null)
