@@ -11,6 +11,7 @@ const list = () =>
 		.string()
 		.default('')
 		.transform((value) => value.split(/[\s,]+/).filter(Boolean));
+const addressOrRange = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 
 // .env.example describes each one.
 const environmentSchema = z.object({
@@ -18,8 +19,11 @@ const environmentSchema = z.object({
 	PUBLIC_URL: address(),
 	SECRET_KEY: text().min(32, 'must have at least 32 characters'),
 	HOST: text().default('127.0.0.1'),
-	PORT: whole(4000),
-	TRUSTED_PROXIES: list(),
+	PORT: whole(4000).refine((port) => port <= 65535, 'must be at most 65535'),
+	TRUSTED_PROXIES: list().refine(
+		(proxies) => proxies.every((proxy) => addressOrRange.safeParse(proxy).success),
+		'must list IP addresses or ranges, such as 10.0.0.0/8',
+	),
 	APP_ORIGINS: list(),
 	LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 

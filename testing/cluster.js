@@ -105,10 +105,7 @@ export async function startCluster({ processes = 2, environment, postgresUrl } =
 		await settle();
 	}
 
-	async function cutConnections() {
-		await query(`select pg_terminate_backend(pid) from pg_stat_activity
-			where datname = current_database() and application_name = '${SERVER_NAME}'`);
-	}
+	const cutConnections = () => database.disconnect(SERVER_NAME);
 
 	async function close() {
 		await Promise.all(servers.map((server) => server.kill()));
@@ -124,6 +121,6 @@ export async function startCluster({ processes = 2, environment, postgresUrl } =
 	const stage = { url, clock: home.clock, standIns, settle };
 	// Production honours no paid purchase, only the trial.
 	const players = playersOn({ ...stage, pro: 'monthly', write });
-	const controls = { query, redeliver, skipWaits, cutConnections, close };
+	const controls = { database, query, redeliver, skipWaits, cutConnections, close };
 	return { ...stage, ...players, ...controls, servers, nextServer, environment: settings };
 }

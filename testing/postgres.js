@@ -20,7 +20,19 @@ export async function createTestDatabase(serverUrl = process.env.TEST_DATABASE_U
 	const name = `citas_test_${randomUUID().replaceAll('-', '')}`;
 	await administer(serverUrl, `create database ${name}`);
 	const url = Object.assign(new URL(serverUrl), { pathname: name }).href;
-	return { url, drop: () => administer(serverUrl, `drop database ${name} with (force)`) };
+	return {
+		url,
+		allowConnections: (may) =>
+			administer(serverUrl, `alter database ${name} allow_connections ${may}`),
+		drop: () => administer(serverUrl, `drop database ${name} with (force)`),
+		/** Cuts the connections of the programs that go by this name. */
+		disconnect: (program) =>
+			administer(
+				serverUrl,
+				`select pg_terminate_backend(pid) from pg_stat_activity
+				where datname = '${name}' and application_name = '${program}'`,
+			),
+	};
 }
 
 /** Debian keeps the server's programs off the PATH. */
