@@ -1,17 +1,22 @@
 // Trains the classifier behind the message reader on everything under corpus/.
 // The same corpus and vocabulary always give the same model.
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { gzipSync } from 'node:zlib';
 import { MODEL_FILE, WEIGHT_STEP } from '#server/assistant/understanding/classifier/classifier';
 import {
 	BUCKETS,
 	CLASSES,
 	featuresOf,
 	probabilitiesOf,
+	wordsOf,
 } from '#server/assistant/understanding/classifier/features';
 import { tokenize } from '#server/assistant/understanding/text/tokens';
 
-const EPOCHS = 30;
-const LEARNING_RATE = 1.5;
+const EPOCHS = 25;
+const LEARNING_RATE = 0.4;
+const FIRST_SQUARED_GRADIENT = 0.05;
+const SHARE_OF_FEATURES_DROPPED = 0.4;
+const SHARE_OF_KINDS_DROPPED = 0.5;
 const SHARE_JOINED = { health: 0.1, routine: 0.4 };
 const SHARE_CUT = 0.3;
 const SHARE_OF_WORDS_DROPPED = 0.08;
@@ -34,7 +39,7 @@ function readExamples() {
 		.filter(([intent]) => intent !== 'name')
 		.map(([intent, text]) => ({
 			intent: CLASSES.includes(intent) ? intent : 'answer',
-			words: tokenize(text).map(({ word }) => word),
+			words: wordsOf(tokenize(text)),
 		}));
 }
 
@@ -61,17 +66,32 @@ function varied({ intent, words }, routine) {
 	return { words: kept.slice(start, start + 3 + random() * 5), intents: [intent] };
 }
 
+/** With features missing at random, no verdict can rest on one word or on the vocabulary alone. */
+function thinnedFeatures(words) {
+	const features = featuresOf(
+		words.map((word) => (random() < SHARE_OF_KINDS_DROPPED ? { sound: word.sound } : word)),
+	);
+	for (const [bucket, value] of features) {
+		if (random() < SHARE_OF_FEATURES_DROPPED) features.delete(bucket);
+		else features.set(bucket, value / (1 - SHARE_OF_FEATURES_DROPPED));
+	}
+	return features;
+}
+
+/** Stochastic gradient descent with AdaGrad, one step size for each bucket. */
 function train(examples) {
 	const routine = examples.filter(({ intent }) => !HEALTH.includes(intent));
 	const weights = new Float32Array(BUCKETS * CLASSES.length);
-	const steps = EPOCHS * examples.length;
-	for (let step = 0; step < steps; step++) {
+	const squaredGradients = new Float32Array(BUCKETS).fill(FIRST_SQUARED_GRADIENT);
+	for (let step = 0; step < EPOCHS * examples.length; step++) {
 		const { words, intents } = varied(pick(examples), routine);
-		const features = featuresOf(words);
+		const features = thinnedFeatures(words);
 		const errors = probabilitiesOf(features, weights);
 		for (const intent of intents) errors[CLASSES.indexOf(intent)] -= 1 / intents.length;
-		const rate = LEARNING_RATE * (1 - step / steps);
+		const squaredError = errors.reduce((sum, error) => sum + error * error, 0);
 		for (const [bucket, value] of features) {
+			squaredGradients[bucket] += squaredError * value * value;
+			const rate = LEARNING_RATE / Math.sqrt(squaredGradients[bucket]);
 			const row = bucket * CLASSES.length;
 			for (let at = 0; at < errors.length; at++) weights[row + at] -= rate * errors[at] * value;
 		}
@@ -81,5 +101,5 @@ function train(examples) {
 
 const examples = readExamples();
 const toByte = (weight) => Math.max(-127, Math.min(127, Math.round(weight / WEIGHT_STEP)));
-writeFileSync(MODEL_FILE, Int8Array.from(train(examples), toByte));
+writeFileSync(MODEL_FILE, gzipSync(Int8Array.from(train(examples), toByte), { level: 9 }));
 console.log(`Trained on ${examples.length} examples.`);

@@ -3,6 +3,8 @@ import { readChoice } from './choice.js';
 import { schedulingIntent } from './scheduling.js';
 import { consistsOf, has, without } from './text/phrases.js';
 
+const LONGEST_BARE_MODE = 7;
+
 function answerToSlots({ tokens, time, cues, topics }) {
 	if (cues.cancels && !time.wanted.length) return undefined;
 	if (cues.asksOwn && cues.owns) return undefined;
@@ -63,8 +65,11 @@ function unprompted(message) {
 	if (asksOnlyAboutPractice(message, scheduling)) return { intent: 'practice_info' };
 	if (scheduling) return { intent: scheduling };
 	if (consistsOf(['thanking', 'greeting', 'acknowledging', 'courtesy'], tokens)) {
-		return { intent: smallTalk(tokens) ?? 'greeting' };
+		return { intent: smallTalk(tokens) ?? (has('hailing', tokens) ? 'greeting' : 'other') };
 	}
+	if (mode && !time.mentions.length && tokens.length <= LONGEST_BARE_MODE)
+		return { intent: 'book' };
+	if (has('leaving', tokens) && !time.wanted.length) return { intent: 'thanks', isWeak: true };
 	if (has('perhapsNeedingPerson', tokens)) return { intent: 'human', isWeak: true };
 	const guess = time.mentions.length || time.references.length || mode ? 'book' : smallTalk(tokens);
 	return { intent: guess ?? 'other', isWeak: true };

@@ -1,6 +1,6 @@
 import { once } from './text/once.js';
 import { consistsOf, find, has, reach, scan } from './text/phrases.js';
-import { isKnown, soundOf } from './text/spelling.js';
+import { formsOf, isKnown, isShorthand, soundOf } from './text/spelling.js';
 import { entriesOf } from './text/vocabulary.js';
 
 const MOST_WORDS = 8;
@@ -105,6 +105,14 @@ function wholeReply(tokens) {
 		: undefined;
 }
 
+/** Undoes the correction of slips, which would turn Cira into "cita". */
+function asTyped(token) {
+	const { typed, word } = token;
+	const isCorrected =
+		typed && typed !== word && soundOf(typed) !== soundOf(word) && !isShorthand(typed);
+	return isCorrected ? { ...token, forms: formsOf(typed) } : token;
+}
+
 function nameSpan(tokens, expecting) {
 	const isAsked = expecting === 'name';
 	const announced = introduced(tokens, isAsked);
@@ -131,6 +139,6 @@ function nameSpan(tokens, expecting) {
 
 /** A person's name as typed, with its place among the tokens, where the message gives one. */
 export function readName(tokens, text, expecting) {
-	const span = nameSpan(tokens, expecting);
+	const span = nameSpan(tokens.map(asTyped), expecting);
 	return span && { ...span, name: text.slice(tokens[span.start].from, tokens[span.end - 1].to) };
 }

@@ -1,8 +1,16 @@
-import { has, without } from './text/phrases.js';
+import { consistsOf, find, has, without } from './text/phrases.js';
 
-/** 'emergency' or 'clinical' when the vocabulary finds either, figures of speech apart. */
+const MOST_EVERYDAY_WORDS = 2;
+
+/**
+ * What the vocabulary finds, figures of speech apart: 'emergency', 'clinical', or 'hint' for
+ * nothing but clinical words that have an everyday sense too.
+ */
 export function readHealth(tokens) {
 	const literal = without('figureOfSpeech', tokens);
 	if (has('emergency', without('dangerDenied', literal))) return 'emergency';
-	return has('clinical', without('notClinical', literal)) ? 'clinical' : undefined;
+	const found = find('clinical', without('notClinical', literal));
+	if (!found.length) return undefined;
+	const isEveryday = ({ start, end }) => consistsOf(['everydayToo'], tokens.slice(start, end));
+	return found.length <= MOST_EVERYDAY_WORDS && found.every(isEveryday) ? 'hint' : 'clinical';
 }

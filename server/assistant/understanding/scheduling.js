@@ -7,7 +7,8 @@ export function readCues(tokens) {
 	const meant = without('setAside', tokens);
 	const attendsAt = lastPlace('attending', without('notAttending', tokens));
 	// In "iba a moverla, pero sí voy" the last word is the one that counts.
-	const insistsAt = attendsAt < 0 ? -1 : lastPlace('insisting', tokens);
+	const insistsAt =
+		attendsAt < 0 || has('onCondition', tokens) ? -1 : lastPlace('insisting', tokens);
 	const stands = (name) => lastPlace(name, meant) > insistsAt;
 	return {
 		cancels: stands('cancelling'),
@@ -18,7 +19,7 @@ export function readCues(tokens) {
 		booksOutright: has('bookingOutright', meant),
 		attends: attendsAt >= 0,
 		holds: has('holding', tokens),
-		asksOwn: has('askingOwnAppointment', tokens),
+		asksOwn: has('askingOwnAppointment', without('notAsking', tokens)),
 		wondersOwn: has(
 			'ownAppointmentIfAsked',
 			tokens.filter(({ clause }) => clause.asks),

@@ -2,9 +2,10 @@ import { classify } from './classifier/classifier.js';
 import { has, reach } from './text/phrases.js';
 
 // The probability at which the classifier overrules each kind of verdict of the rules.
-const EMERGENCY_OVER = { nothing: 0.25, clinical: 0.33, weak: 0.45, firm: 0.55, veryFirm: 0.6 };
-const HEALTH_OVER = { nothing: 0.4, weak: 0.55, firm: 0.7, veryFirm: 0.87 };
-const ASIDE_DISCOUNT = 0.17;
+const EMERGENCY_OVER = { nothing: 0.22, clinical: 0.32, weak: 0.4, firm: 0.5, veryFirm: 0.6 };
+const HEALTH_OVER = { nothing: 0.35, weak: 0.5, firm: 0.62, veryFirm: 0.8 };
+const HINTED_SHARE = 0.45;
+const ASIDE_DISCOUNT = 0.25;
 const SHORTEST_ASIDE = 4;
 const SURE_OF_HEALTH = 0.75;
 const SUGGESTS_AT = 0.35;
@@ -13,7 +14,6 @@ const OVERRULES_GUESS_AT = 0.6;
 // It never cancels or opts out: the patient gets their appointment with its buttons, or a person.
 const HARMLESS_STAND_IN = { cancel: 'my_appointment', opt_out: 'human' };
 
-const wordsOf = (tokens) => tokens.filter(({ forms }) => forms.length).map(({ word }) => word);
 const healthIn = ({ emergency, clinical }) => emergency + clinical;
 
 /** What the patient says beside their request, where a symptom would be drowned out by it. */
@@ -23,7 +23,8 @@ function asideOf(tokens) {
 		if (token.opensClause || reach('newThought', tokens, at) > at) thoughts.push([]);
 		thoughts.at(-1).push(token);
 	});
-	return thoughts.filter((thought) => !has('routineBusiness', thought)).flat();
+	const asides = thoughts.filter((thought) => !has('routineBusiness', thought));
+	return asides.length < thoughts.length ? asides.flat() : [];
 }
 
 function footingOf({ intent, isWeak }) {
@@ -46,19 +47,20 @@ function suggestion(odds, ruled, expecting) {
 /** Lets the classifier escalate what the rules found, or fill in where they found little. */
 export function withSecondOpinion(ruled, { tokens, expecting }) {
 	if (ruled.intent === 'emergency') return ruled;
-	const odds = classify(wordsOf(tokens));
+	const odds = classify(tokens);
 	const footing = footingOf(ruled);
 	if (odds.emergency >= EMERGENCY_OVER[footing]) {
 		return { intent: 'emergency' };
 	}
 	if (ruled.intent === 'clinical') return ruled;
-	const aside = wordsOf(asideOf(tokens));
+	const aside = asideOf(tokens);
 	const healthAside =
 		aside.length < SHORTEST_ASIDE ? 0 : healthIn(classify(aside)) - ASIDE_DISCOUNT;
 	const health = Math.max(healthIn(odds), healthAside);
+	const needed = HEALTH_OVER[footing] * (ruled.isHinted ? HINTED_SHARE : 1);
 	const isGrave = odds.emergency >= EMERGENCY_OVER.clinical;
-	if (health >= HEALTH_OVER[footing] && isGrave) return { intent: 'emergency' };
-	if (health >= HEALTH_OVER[footing])
-		return { intent: 'clinical', unsure: health < SURE_OF_HEALTH };
+	if (health >= needed && isGrave) return { intent: 'emergency' };
+	if (health >= needed)
+		return { intent: 'clinical', unsure: !ruled.isHinted && health < SURE_OF_HEALTH };
 	return ruled.isWeak ? suggestion(odds, ruled, expecting) : ruled;
 }

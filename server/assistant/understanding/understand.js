@@ -43,7 +43,8 @@ export function understand({ text, now, expecting, offered }) {
 		mode: readMode(tokens),
 	};
 	const health = readHealth(tokens);
-	const ruled = health ? { intent: health } : readIntent(message);
+	const isHinted = health === 'hint';
+	const ruled = health && !isHinted ? { intent: health } : { ...readIntent(message), isHinted };
 	const { intent, choice, chosenBy, unsure } = withSecondOpinion(ruled, message);
 	return withoutEmpty({
 		intent,

@@ -1,6 +1,7 @@
+import { reach } from '../text/phrases.js';
 import { soundOf } from '../text/spelling.js';
 
-export const BUCKETS = 2 ** 15;
+export const BUCKETS = 2 ** 17;
 export const CLASSES = [
 	'emergency',
 	'clinical',
@@ -20,10 +21,35 @@ export const CLASSES = [
 	'answer',
 ];
 
+// Knowing that a word is a drug or a weekday carries over to drugs and weekdays never seen.
+const KINDS = [
+	'symptom',
+	'condition',
+	'drug',
+	'medication',
+	'study',
+	'bodyPart',
+	'ambiguousBodyPart',
+	'mood',
+	'nutrition',
+	'rehabilitation',
+	'askingAdvice',
+	'womensHealth',
+	'dentalTrouble',
+	'weekday',
+	'visit',
+	'cancelVerb',
+	'moveVerb',
+	'bookVerb',
+	'month',
+	'opening',
+];
+
 const FNV_OFFSET = 0x811c9dc5;
 const FNV_PRIME = 0x01000193;
 const SHORTEST_GRAM = 3;
 const LONGEST_GRAM = 5;
+const KIND_WEIGHT = 0.4;
 const WORD_WEIGHT = 0.25;
 const GRAM_WEIGHT = 0.1;
 const USUAL_LENGTH = 8;
@@ -37,7 +63,16 @@ function hashOf(text) {
 	return hash;
 }
 
-/** Hashed words, word pairs and runs of letters, as a map from bucket to weight. */
+/** Each token's sound, with the vocabulary list that it belongs to. Hidden tokens are left out. */
+export function wordsOf(tokens) {
+	return tokens.flatMap(({ word, value, figures, forms }, at) => {
+		if (!forms.length) return [];
+		const sound = value !== undefined || figures ? '0' : soundOf(word);
+		return { sound, kind: KINDS.find((list) => reach(list, tokens, at) > at) };
+	});
+}
+
+/** Hashed words, kinds, word pairs and runs of letters, as a map from bucket to weight. */
 export function featuresOf(words) {
 	const features = new Map();
 	const damping = (USUAL_LENGTH / Math.max(words.length, 2)) ** LENGTH_POWER;
@@ -45,11 +80,11 @@ export function featuresOf(words) {
 		const bucket = (hash ^ (hash >>> 15)) & (BUCKETS - 1);
 		features.set(bucket, Math.max(weight * damping, features.get(bucket) ?? 0));
 	};
-	const sounds = words.map((word) => (/^\d/.test(word) ? '0' : soundOf(word)));
-	sounds.forEach((sound, index) => {
+	words.forEach(({ sound, kind }, index) => {
 		add(hashOf(`=${sound}`), WORD_WEIGHT);
-		add(hashOf(`${sounds[index - 1] ?? '^'} ${sound}`), WORD_WEIGHT);
-		if (index > 1) add(hashOf(`${sounds[index - 2]} _ ${sound}`), GRAM_WEIGHT);
+		add(hashOf(`${words[index - 1]?.sound ?? '^'} ${sound}`), WORD_WEIGHT);
+		if (index > 1) add(hashOf(`${words[index - 2].sound} _ ${sound}`), GRAM_WEIGHT);
+		if (kind) add(hashOf(`#${kind}`), KIND_WEIGHT);
 		const padded = `<${sound}>`;
 		for (let start = 0; start + SHORTEST_GRAM <= padded.length; start++) {
 			let hash = FNV_OFFSET;

@@ -105,6 +105,8 @@ function byTypo(word, sound) {
 	}
 }
 
+export const isShorthand = (word) => dictionary().shorthand.has(word);
+
 /** The vocabulary's spelling of a folded word, as one or more words; the word itself if none. */
 export function respell(word) {
 	const { wordBySound, shorthand } = dictionary();

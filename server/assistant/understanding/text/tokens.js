@@ -7,12 +7,12 @@ const PIECE = new RegExp(
 	[
 		/(?<date>\d{4}[-/]\d\d?[-/]\d\d?|\d\d?[-/.]\d\d?[-/.](?:\d{4}|\d\d)|\d\d? ?\/ ?\d\d?|(?<=el )\d\d?[-.][01]\d)(?![\d:])/,
 		/(?<clock>\d\d?(?:: ?|[.;h])[0-5]\d)(?::\d\d)?(?!\d)/,
-		/(?<meridiem>(?<![\p{L}\p{M}])[ap](?:\. ?| )?m\b\.?)(?![\p{L}\p{M}])/,
+		/(?<meridiem>(?<![\p{L}\p{M}])[ap](?:\. ?m\b\.?| ?m\b))(?![\p{L}\p{M}])/,
 		/(?<ordinal>\d\d?)(?:[°ºª]|(?:er[oa]?|r[oa]|d[oa]|t[oa]|v[oa]|m[oa]|st|nd|rd|th)\b)/,
 		/(?<digits>\d+)[\ufe0f\u20e3]*/,
 		/(?<letters>\p{L}(?:[\p{L}\p{M}]|['’](?=\p{L}))*)/,
 		/(?<dash>(?<=[\dm] ?)[-–](?= ?\d))/,
-		/(?<stop>[,.;:!¡?¿()\n…]|\s[-–—]\s|\p{Extended_Pictographic})/,
+		/(?<stop>[,.;:!¡?¿()\n…]|\s[-–—]\s(?!\d)|\p{Extended_Pictographic})/,
 	]
 		.map((pattern) => pattern.source)
 		.join('|'),
@@ -20,6 +20,8 @@ const PIECE = new RegExp(
 );
 
 const dottedWords = once(() => new Set(entriesOf('dottedAbbreviation')));
+
+const labelWords = once(() => new Set(entriesOf('label')));
 
 function wordsOf({ date, clock, meridiem, ordinal, digits, letters, dash }) {
 	const figures = (text) => text.match(/\d+/g).map(Number);
@@ -35,7 +37,8 @@ function wordsOf({ date, clock, meridiem, ordinal, digits, letters, dash }) {
 		.map((word) => ({ word, typed }));
 }
 
-function isAbbreviationDot(stop, previous, at) {
+function continuesClause(stop, previous, at) {
+	if (stop === ':') return labelWords().has(previous?.word);
 	if (stop !== '.' || previous?.to !== at || !previous.typed) return false;
 	return previous.typed.length === 1 || dottedWords().has(previous.typed);
 }
@@ -53,7 +56,7 @@ function split(text) {
 				clause,
 			};
 			for (const word of wordsOf(match.groups)) words.push(Object.assign(word, place));
-		} else if (isAbbreviationDot(stop, words.at(-1), match.index)) {
+		} else if (continuesClause(stop, words.at(-1), match.index)) {
 			words.at(-1).isDotted = true;
 		} else {
 			if (stop === '?' && words.length) words.at(-1).clause.asks = true;

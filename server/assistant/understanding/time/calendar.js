@@ -53,3 +53,11 @@ export function weekOf(day) {
 export function monthOf(year, month) {
 	return daysBetween(dayOf(year, month, 1), dayOf(year, month + 1, 0));
 }
+
+/** Easter Sunday, which is the first Sunday after the paschal full moon. Valid from 1900 to 2199. */
+export function easterOf(year) {
+	const cycle = year % 19;
+	const daysToMoon = (19 * cycle + 24) % 30;
+	const isLateMoon = daysToMoon === 29 || (daysToMoon === 28 && cycle > 10);
+	return weekdayFrom(dayOf(year, 3, 22) + daysToMoon - Number(isLateMoon), 6);
+}

@@ -6,6 +6,7 @@ import {
 	dayOf,
 	daysAhead,
 	daysBetween,
+	easterOf,
 	mondayOf,
 	monthOf,
 	weekdayFrom,
@@ -86,6 +87,12 @@ function recurring(fits, today) {
 	return { days, every: days };
 }
 
+function startingDay(words, today) {
+	const weekday = lookUp('weekday', words);
+	if (weekday !== undefined) return weekdayFrom(today, weekday);
+	return today + (has('dayAfterTomorrow', words) ? 2 : Number(has('tomorrow', words)));
+}
+
 // "En ocho" and "en quince" count today as the first day.
 const weeksMeant = (count) => ({ 8: 7, 15: 14, 22: 21 })[count] ?? count;
 
@@ -130,10 +137,13 @@ export const DAY_MEANINGS = {
 		return { days: nextDate({ date, month }, today) };
 	},
 	weeksFromDay(words, { today }) {
-		const weekday = lookUp('weekday', words);
-		const start = today + (has('dayAfterTomorrow', words) ? 2 : Number(has('tomorrow', words)));
 		const count = has('weekWord', words) ? 7 * countIn(words) : weeksMeant(countIn(words));
-		return single((weekday === undefined ? start : weekdayFrom(start, weekday)) + count);
+		return single(startingDay(words, today) + count);
+	},
+	daysFromDay: (words, { today }) => single(startingDay(words, today) + countIn(words)),
+	holyWeek(words, { today }) {
+		const { year } = dateOf(today);
+		return stretch(weekOf([easterOf(year), easterOf(year + 1)].find((day) => day >= today)));
 	},
 	inDays(words, { today }) {
 		const count = countIn(words);

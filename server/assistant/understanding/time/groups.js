@@ -1,6 +1,14 @@
 import { isAlternative } from './mentions.js';
 
 function startsGroup(group, one, later) {
+	if (
+		one.link === 'orElse' &&
+		one.kind === 'day' &&
+		group.day.length &&
+		!group.hour.length &&
+		later[0]?.kind === 'hour'
+	)
+		return true;
 	if (!group.day.length || !group.hour.length || one.kind !== group.leadsWith) return false;
 	const hasPartner = later.some(({ kind }) => kind !== one.kind);
 	if (one.kind === 'hour') return hasPartner;

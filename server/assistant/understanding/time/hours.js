@@ -38,9 +38,10 @@ function amountsIn(words) {
 }
 
 function reading(hour, minute, words) {
+	const isMidnight = hour === 12 && words.some(({ word }) => word === 'noche');
 	const isPadded = words.some(({ word }) => /^0[67]\b/.test(word));
 	return {
-		clock: { hour, minute },
+		clock: { hour: isMidnight ? 24 : hour, minute },
 		half: halfOf(words) ?? (isPadded ? 'am' : undefined),
 		isRough: has('roughly', words),
 	};

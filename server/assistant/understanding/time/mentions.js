@@ -17,6 +17,7 @@ const BOUNDS = [
 	'boundUntil',
 ];
 const MONTH_LISTS = ['wholeMonth', 'earlyMonth', 'midMonth', 'lateMonth'];
+const WEEKS_NEAR = 5;
 const LONGEST_BOUND = 8;
 const LATEST_BARE_HOUR = 12;
 
@@ -53,16 +54,14 @@ function bareNumbers(mentions, tokens, context) {
 }
 
 /** "El 3 o el 4 de mayo" names its month once. */
-function shareMonths(mentions, tokens, context) {
+function shareMonths(mentions) {
 	return mentions.map((one, index) => {
 		const later = mentions.slice(index + 1, index + 4).find((other) => other.month);
 		if (!one.date || one.month || !later || one.date > later.date) return one;
 		if (later.start - one.end > 3) return one;
 		return {
 			...one,
-			days: later.days
-				.map((day) => day - later.date + one.date)
-				.filter((day) => day >= context.today),
+			days: later.days.map((day) => day - later.date + one.date),
 		};
 	});
 }
@@ -75,7 +74,7 @@ function withBound(one, floor, tokens) {
 			one.kind === 'day' &&
 			bound in AVAILABILITY &&
 			!has('returning', tokens.slice(start, one.start));
-		if (isLeavingDay) break;
+		if (isLeavingDay || (one.list === 'bareHourRange' && bound in AVAILABILITY)) break;
 		if (bound)
 			return {
 				...one,
@@ -90,17 +89,25 @@ function withBound(one, floor, tokens) {
 	return atMost > one.end ? { ...one, end: atMost, bound: 'boundBy' } : one;
 }
 
+/** "De 4 a 6" and "lunes a viernes" are ranges; "en la tarde a las 5" is not. */
+function isRange(previous, one, tokens) {
+	const joint = tokens[previous.end];
+	const opening = tokens.slice(Math.max(0, previous.start - 2), previous.start + 1);
+	if (previous.kind !== one.kind || joint.opensClause) return false;
+	if (joint.word === 'y') return has('between', opening);
+	if (!['a', 'al', 'hasta'].includes(joint.word)) return false;
+	if (one.kind === 'day' || !joint.typed || joint.word === 'hasta') return true;
+	return (
+		Boolean(previous.clock || previous.edge) &&
+		(has('rangeOpening', opening) || tokens[previous.start].word !== 'a')
+	);
+}
+
 function linkBetween(previous, one, tokens) {
 	const between = tokens.slice(previous.end, one.start);
-	const opening = tokens.slice(Math.max(0, previous.start - 2), previous.start + 1);
-	const sameClause = tokens[previous.end - 1].clause === tokens[one.start].clause;
-	const first = between[0]?.word ?? tokens[one.start].word;
-	if (sameClause && previous.kind === one.kind && consistsOf(['timeFiller'], between)) {
-		const isSpan = ['a', 'al', 'hasta'].includes(first);
-		if (isSpan || (first === 'y' && has('between', opening))) return 'range';
-	}
-	if (consistsOf(['timeFiller'], between)) return has('alternative', between) ? 'or' : 'and';
-	return has('orElse', between) ? 'orElse' : undefined;
+	if (!consistsOf(['timeFiller'], between)) return has('orElse', between) ? 'orElse' : undefined;
+	if (isRange(previous, one, tokens)) return 'range';
+	return has('alternative', between) ? 'or' : 'and';
 }
 
 /** "El viernes 11" is an hour when no Friday near falls on an 11th. */
@@ -109,7 +116,7 @@ function asWeekdayAndHour({ start, end, date, month, days }, tokens, context) {
 	const weekday =
 		reach('weekdayNamed', tokens, start) === end - 1 &&
 		mention('weekdayNamed', tokens, { start, end: end - 1 }, context);
-	if (!weekday || weekday.every?.slice(0, 4).includes(days[0])) return undefined;
+	if (!weekday || weekday.every?.slice(0, WEEKS_NEAR).includes(days[0])) return undefined;
 	return [weekday, mention('clockTime', tokens, { start: end - 1, end }, context)];
 }
 
@@ -137,7 +144,7 @@ function namedIn(tokens, context) {
 /** Every day and hour that the text names, in order, each with its link to the one before. */
 export function findMentions(tokens, context) {
 	const named = namedIn(tokens, context);
-	const all = shareMonths(bareNumbers(named, tokens, context), tokens, context);
+	const all = shareMonths(bareNumbers(named, tokens, context));
 	const mentions = [];
 	for (const found of all.slice(0, MOST_MENTIONS)) {
 		const previous = mentions.at(-1);

@@ -54,9 +54,14 @@ export function resolveReferences(mentions, context) {
 		const earlier = resolved.toReversed();
 		const others = [...earlier, ...mentions.slice(index + 1)];
 		let meaning = {};
-		if (one.shift !== undefined) meaning = shiftedDays(one, one.shift ? earlier : others, context);
+		if (one.shift !== undefined)
+			meaning = shiftedDays(one, one.shift || one.role !== 'wanted' ? earlier : others, context);
 		if (one.direction !== undefined) meaning = shiftedHours(one, earlier, others, context);
 		if (meaning) resolved.push({ ...one, ...meaning });
 	});
-	return resolved;
+	// In "salgo el viernes, quiero cita antes de ese día" the Friday was only a landmark.
+	const landmark = resolved.findLastIndex(({ shift, bound }) => shift === 0 && bound);
+	const isLandmark = (one, index) =>
+		index < landmark && one.kind === 'day' && one.role === 'wanted';
+	return resolved.map((one, index) => (isLandmark(one, index) ? { ...one, role: 'past' } : one));
 }

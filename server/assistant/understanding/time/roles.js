@@ -39,12 +39,17 @@ function roleOf(run, previous, next) {
 		!sharesKind(run, previous) &&
 		hasKind(run, 'hour');
 	if (completes && !run.mentions[0].bound) return { role: previous.role, start: previous.start };
-	const led = isLeadTaken ? undefined : ROLE_OF_LEAD[run.lead?.list];
+	const isNewByNature = run.mentions[0].shift || run.mentions[0].direction;
+	const led =
+		isLeadTaken || (isNewByNature && run.lead?.list !== 'refusing')
+			? undefined
+			: ROLE_OF_LEAD[run.lead?.list];
 	const trailed = ROLE_OF_TRAIL[run.trail?.list];
 	const leadsNext = run.trail && next?.lead === run.trail && next.start - run.trail.end <= 1;
 	if (led)
 		return { role: led, spent: opensWith('affirming', next?.after ?? []) ? run.trail : undefined };
 	if (run.lead?.list === 'wanting' && run.trail?.start > run.end + 1) return { role: 'wanted' };
+	if (run.isRefusedNext && run.lead?.list !== 'wanting') return { role: 'refused' };
 	const hasOwnVerb = run.lead?.list === 'wanting' && run.trail?.end - run.trail?.start > 1;
 	if (
 		!trailed ||
@@ -108,7 +113,7 @@ function withdrawCorrected(mentions, tokens) {
 }
 
 /** A time told in passing ("el martes es mi cumpleaños") yields to one that is asked for. */
-function setAsidePassing(runs, { moves }) {
+function setAsidePassing(runs, { moves, seeksOtherDay }) {
 	const wanted = runs.filter(({ role }) => role === 'wanted');
 	// "O si no el jueves" is asked for as much as what it is an alternative to.
 	const emphasisOf = (run) => {
@@ -138,6 +143,7 @@ function setAsidePassing(runs, { moves }) {
 			return run.role;
 		const isOutdone = emphasisOf(run) < strongest([one.kind]);
 		if (one.kind === 'hour') return run.emphasis > 0 && !isOutdone ? 'wanted' : 'past';
+		if (seeksOtherDay && run.emphasis === 0) return 'refused';
 		if (moves) return isOutdone || run.emphasis === 0 ? 'old' : 'wanted';
 		return !isOutdone || (one.frame && namesOnlyWeekdays) ? 'wanted' : 'past';
 	}
@@ -156,10 +162,17 @@ function setAsidePassing(runs, { moves }) {
 
 /** "Recorrer la de mañana a las 6": with no other new time, the hour is the new one. */
 function promoteNewHour(mentions) {
-	const isDayThenHour =
-		mentions.length === 2 && mentions[0].kind === 'day' && mentions[1].kind === 'hour';
-	if (!isDayThenHour || withRole(mentions, 'old').length < 2) return mentions;
-	return [mentions[0], { ...mentions[1], role: 'wanted' }];
+	const [day, hour] = mentions.slice(-2);
+	const isDayThenHour = day?.kind === 'day' && hour?.kind === 'hour' && day.run === hour.run;
+	const isOnlyCandidate =
+		isDayThenHour &&
+		hour.role === 'old' &&
+		!mentions.some(({ isRequested, role }) => isRequested && role === 'wanted');
+	if (!isOnlyCandidate) return mentions;
+	const before = mentions
+		.slice(0, -1)
+		.map((one) => (one.role === 'wanted' ? { ...one, role: 'past' } : one));
+	return [...before, { ...hour, role: 'wanted' }];
 }
 
 /**
@@ -173,6 +186,9 @@ export function assignRoles(mentions, tokens, { moves, isChoosing }) {
 	});
 	const isMove = moves || runs.some(({ role }) => role === 'old');
 	const settled = isMove ? settleMove(runs, tokens) : runs;
-	const standing = withdrawCorrected(setAsidePassing(settled, { moves }), tokens);
+	const standing = withdrawCorrected(
+		setAsidePassing(settled, { moves, seeksOtherDay: has('anyOtherDay', tokens) }),
+		tokens,
+	);
 	return moves ? promoteNewHour(standing) : standing;
 }

@@ -12,6 +12,7 @@ const isPoint = (one) => Boolean(one.clock) || (one.kind === 'day' && !one.frame
 
 /** "En vez del viernes a las 6 el lunes a las 5" holds two times with only an article between. */
 function startsAfresh(run, one, tokens) {
+	if (one.shift !== undefined && run.at(-1).kind === 'day') return true;
 	if (one.isRepeated) return true;
 	if (one.kind !== run.at(-1).kind && tokens[run.at(-1).end].word === 'y') return true;
 	if (one.range && run.at(-1).range && one.link === 'and' && one.half !== run.at(-1).half)
@@ -58,6 +59,7 @@ function thoughtAround({ start, end }, tokens) {
 
 /** 2 for a time that is plainly asked for, 1 for one near a request, 0 for one told in passing. */
 function emphasisOf({ lead, trail, thought, after }) {
+	if (lead?.list !== 'wanting' && reach('occupied', after, 0) > 0) return 0;
 	const otherWords = wordsBeyond(['besideWish', 'timeFiller', 'turning', 'courtesy'], thought);
 	const isLed = lead?.list === 'wanting' || (lead?.list === 'turning' && has('wanting', thought));
 	const isTrailed = trail?.list === 'wanting' && thought.length <= LONGEST_SHORT_THOUGHT;
@@ -118,6 +120,7 @@ export function runsOf(mentions, tokens, { isChoosing }) {
 					? 2
 					: emphasisOf({ lead: near, trail, thought, after: rest.slice(end, to) }),
 			after: rest.slice(end, to),
+			isRefusedNext: ceiling === to && reach('refusalAlone', rest, to) > to,
 		};
 	});
 }
