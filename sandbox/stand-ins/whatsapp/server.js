@@ -49,7 +49,8 @@ export async function startWhatsApp({ clock, stateDir, secrets, phoneNumberId, d
 		const message = { id: sending.id, ...rendered, at: clock.now() };
 		people.record(sending.person, 'received', message);
 		if (enabled.statuses) for (const status of ['sent', 'delivered']) report(sending, status);
-		for (const listener of listeners) listener({ to: sending.person, ...message });
+		const { person: to, callbackData } = sending;
+		for (const listener of listeners) listener({ to, callbackData, ...message });
 	}
 
 	function send({ body }, _reply, fault) {
