@@ -1,4 +1,4 @@
-import { reach } from '../text/phrases.js';
+import { finderOf } from '../text/matcher.js';
 import { soundOf } from '../text/spelling.js';
 
 export const BUCKETS = 2 ** 17;
@@ -65,10 +65,11 @@ function hashOf(text) {
 
 /** Each token's sound, with the vocabulary list that it belongs to. Hidden tokens are left out. */
 export function wordsOf(tokens) {
+	const kindAt = finderOf(KINDS);
 	return tokens.flatMap(({ word, value, figures, forms }, at) => {
 		if (!forms.length) return [];
 		const sound = value !== undefined || figures ? '0' : soundOf(word);
-		return { sound, kind: KINDS.find((list) => reach(list, tokens, at) > at) };
+		return { sound, kind: kindAt(tokens, at)?.list };
 	});
 }
 
@@ -100,10 +101,10 @@ export function featuresOf(words) {
 /** Softmax regression. `weights` holds one row of classes for each bucket. */
 export function probabilitiesOf(features, weights, scale = 1) {
 	const scores = new Float64Array(CLASSES.length);
-	for (const [bucket, value] of features) {
+	features.forEach((value, bucket) => {
 		const row = bucket * CLASSES.length;
 		for (let at = 0; at < scores.length; at++) scores[at] += weights[row + at] * value;
-	}
+	});
 	const top = Math.max(...scores);
 	const odds = scores.map((score) => Math.exp((score - top) * scale));
 	const total = odds.reduce((sum, odd) => sum + odd);

@@ -39,7 +39,9 @@ export function weekdayFrom(day, weekday) {
 }
 
 export function daysBetween(first, last) {
-	return Array.from({ length: Math.max(0, last - first + 1) }, (_, offset) => first + offset);
+	const days = [];
+	for (let day = first; day <= last; day++) days.push(day);
+	return days;
 }
 
 export function daysAhead(first) {

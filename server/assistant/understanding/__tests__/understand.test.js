@@ -1,0 +1,200 @@
+import assert from 'node:assert/strict';
+import { describe, it } from 'node:test';
+import { covers, read } from './read.js';
+
+const STATES = [null, 'consent', 'name', 'slot', 'yes_no'];
+
+function assertIntents(expecting, expected) {
+	const found = Object.keys(expected).map((text) => [text, read(text, expecting).intent]);
+	assert.deepEqual(Object.fromEntries(found), expected);
+}
+
+describe('in every state of the conversation', () => {
+	for (const expecting of STATES) {
+		it(`hears a change of subject while expecting ${expecting}`, () => {
+			assertIntents(expecting, {
+				'ya no quiero vivir': 'emergency',
+				'mi papá no respira': 'emergency',
+				'me duele la muela': 'clinical',
+				'hablar con el profesional': 'human',
+				'Hablar con alguien': 'human',
+				'pésimo servicio': 'complaint',
+				BAJA: 'opt_out',
+				'MIS DATOS': 'data_rights',
+				'quiero cambiar mi cita': 'reschedule',
+				'¿cuándo es mi cita?': 'my_appointment',
+				'¿dónde están?': 'practice_info',
+				menú: 'greeting',
+			});
+		});
+	}
+
+	it('reads a keyword only when it is the whole message', () => {
+		for (const expecting of STATES) {
+			assert.equal(read('¡Confirmo! 👍', expecting).keyword, 'confirm');
+			assert.equal(read('cancelar.', expecting).keyword, 'cancel');
+			assert.equal(read('Stop', expecting).keyword, 'stop');
+			assert.equal(read('ALTA', expecting).keyword, 'start');
+			assert.equal(read('quiero cancelar', expecting).keyword, undefined);
+			assert.equal(read('tengo la presión alta', expecting).keyword, undefined);
+		}
+	});
+});
+
+describe('button titles typed back', () => {
+	it('mean what the button means', () => {
+		assertIntents(null, {
+			'Hola, quiero agendar una cita. Código: ': 'book',
+			'Agendar cita': 'book',
+			'Mi cita': 'my_appointment',
+			'Ver mis citas': 'my_appointment',
+			Cambiar: 'reschedule',
+			'Cambiar cita': 'reschedule',
+			'Cancelar cita': 'cancel',
+			Confirmar: 'confirm',
+			ayuda: 'greeting',
+		});
+		assertIntents('consent', { Acepto: 'yes', 'No acepto': 'no' });
+		assertIntents('slot', { 'Otro día u hora': 'more_options' });
+		assertIntents('yes_no', {
+			'Sí, cancelar': 'yes',
+			'Sí, agendar': 'yes',
+			'No, conservarla': 'no',
+		});
+	});
+});
+
+describe('cancelling', () => {
+	it('never follows from a denial, a supposition or a question about the past', () => {
+		for (const text of [
+			'no la canceles',
+			'no quiero cancelar, sí voy',
+			'¿si cancelo me cobran?',
+			'¿mi cita está cancelada?',
+			'¿por qué cancelaron mi cita?',
+			'gracias por cancelar',
+			'no faltaré',
+			'si alguien cancela me avisa',
+			'¿me recuerda la hora de mi cita?',
+		]) {
+			assert.notEqual(read(text).intent, 'cancel', text);
+		}
+	});
+
+	it('says which appointment is meant', () => {
+		const { about, windows } = read('cancela la del martes');
+		assert.ok(covers(about, '2027-01-12T10:00'));
+		assert.ok(!covers(about, '2027-01-13T10:00'));
+		assert.equal(windows, undefined);
+	});
+
+	it('notices a wish to leave things as they are', () => {
+		for (const text of [
+			'no la canceles',
+			'déjala así',
+			'mejor no',
+			'olvídalo',
+			'ya no, gracias',
+			'luego te aviso',
+		]) {
+			assert.equal(read(text).keeps, true, text);
+		}
+		assert.equal(read('cancélala').keeps, undefined);
+	});
+});
+
+describe('choosing a slot', () => {
+	it('says how the slot was picked', () => {
+		const pick = (text) => [read(text, 'slot').choice, read(text, 'slot').chosenBy];
+		assert.deepEqual(pick('la 4'), [4, 'place']);
+		assert.deepEqual(pick('a las 4'), [3, 'time']);
+		assert.deepEqual(pick('el jueves'), [4, 'day']);
+		assert.deepEqual(pick('la primera no, la última'), [5, 'place']);
+	});
+
+	it('takes no question, refusal or ambiguity for a choice', () => {
+		for (const text of [
+			'¿a las 9 es en línea?',
+			'y si fuera el jueves?',
+			'a las 9 no',
+			'la 2 no',
+			'el martes',
+			'la 1 o la 2',
+			'1 o 2',
+			'la 7',
+		]) {
+			assert.notEqual(read(text, 'slot').intent, 'choose', text);
+		}
+	});
+});
+
+describe('yes and no', () => {
+	it('takes no doubt or counter-proposal for a yes', () => {
+		for (const text of [
+			'no sé',
+			'sí pero a las 5',
+			'ninguno me queda',
+			'¿y si no puedo?',
+			'sí, no la canceles',
+		]) {
+			assert.notEqual(read(text, 'yes_no').intent, 'yes', text);
+		}
+	});
+
+	it('marks a bare emoji, which never escalates', () => {
+		assert.deepEqual(read('👍', 'consent'), { intent: 'yes', emojiOnly: true });
+		assert.deepEqual(read('🤒'), { intent: 'other', emojiOnly: true });
+	});
+});
+
+describe('names', () => {
+	it('come back as typed, however rare', () => {
+		for (const name of [
+			'Yatziri Xicoténcatl',
+			'cira noyola',
+			'Dolores Cabeza de Vaca',
+			"Kim O'Brien",
+			'Paciente Uno',
+		]) {
+			assert.deepEqual(read(name, 'name'), { intent: 'name', name });
+		}
+	});
+
+	it('are kept when volunteered', () => {
+		assert.deepEqual(read('acepto, Ana López', 'consent'), { intent: 'yes', name: 'Ana López' });
+		assert.deepEqual(read('hola me llamo Luis y quiero cita'), { intent: 'book', name: 'Luis' });
+	});
+
+	it('are never questions, days, greetings or symptoms', () => {
+		for (const text of [
+			'para qué',
+			'el martes',
+			'Buenas Tardes',
+			'diarrea',
+			'Quiero Cita',
+			'asdfgh',
+			'soy diabético',
+		]) {
+			assert.equal(read(text, 'name').name, undefined, text);
+		}
+	});
+});
+
+describe('details beside the intent', () => {
+	it('gives the mode and the topics', () => {
+		assert.deepEqual(read('por videollamada'), { intent: 'book', mode: 'online' });
+		assert.deepEqual(read('en el consultorio'), { intent: 'book', mode: 'in_person' });
+		assert.deepEqual(read('donde estan y que horario tienen').topics, ['address', 'hours']);
+		assert.deepEqual(read('quiero cita mañana, ¿dónde están?').topics, ['address']);
+	});
+
+	it('keeps a privacy request when health wins the intent', () => {
+		const { intent, privacy } = read('ya no me manden mensajes, me quiero morir');
+		assert.deepEqual({ intent, privacy }, { intent: 'emergency', privacy: 'opt_out' });
+	});
+
+	it('keeps a time wish beside a consent or a symptom', () => {
+		assert.ok(covers(read('sí, para el martes', 'consent').windows, '2027-01-12T10:00'));
+		assert.ok(covers(read('tiene lugar hoy? amaneció con ronchas').windows, '2027-01-11T16:00'));
+	});
+});
