@@ -39,5 +39,10 @@ const using = (core, work) => Promise.resolve(core).then(work).finally(core.clos
 /** Runs a command on production, or on the stopped sandbox in `data`. */
 export async function withCore({ data }, work) {
 	if (data) return withSandboxCore(data, work);
+	if (!process.env.DATABASE_URL) {
+		throw new SetupError(
+			'Set DATABASE_URL and the rest of .env.example, or pass --data DIR to use a sandbox.',
+		);
+	}
 	return using(await openProduction(readSettings(process.env)), work);
 }
