@@ -48,7 +48,8 @@ const formPage = (settings, { typed, errors = {} } = {}) => ({
 		<h2>Qué conserva ${settings.operatorName}</h2>
 		<p>
 			Solo constancias sin nombre: fechas de consentimiento y de borrado, junto a una huella (hash)
-			del teléfono de cada paciente y, si aceptaste novedades, de tu correo. Más en el
+			del teléfono de los pacientes que hayas borrado antes y, si aceptaste novedades, de tu correo.
+			Más en el
 			<a href="${settings.publicUrl}/privacidad">aviso de privacidad</a>.
 		</p>`,
 });

@@ -12,7 +12,7 @@ const stopButton = (url) =>
 
 export const askPage = (url) => ({
 	title: '¿Dejar de recibir novedades?',
-	body: html`<p>Ya no te enviaremos correos con novedades y ofertas de Citas.</p>
+	body: html`<p>Si lo confirmas, ya no te enviaremos correos con novedades y ofertas de Citas.</p>
 		!${stopButton(url)} !${ALERTS_GO_ON}`,
 });
 

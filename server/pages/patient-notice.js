@@ -71,9 +71,9 @@ export const patientNotice = (practice, settings) => ({
 		<p>
 			Si no aceptas, solo se guardan tu número y tus mensajes, y se borran a los 30 días. Si
 			aceptas, se guardan hasta que pidas borrarlos o el consultorio los borre o cierre su cuenta.
-			Después queda una constancia sin nombre: una huella (hash) de tu número con las fechas de
-			consentimiento y de borrado. Si el consultorio cierra su cuenta, las citas ya anotadas
-			permanecen en su calendario.
+			Después solo puede quedar una constancia sin nombre: una huella (hash) de tu número con las
+			fechas de consentimiento y de borrado. Si el consultorio cierra su cuenta, las citas ya
+			anotadas permanecen en su calendario.
 		</p>
 		<h2>Cómo limitar su uso</h2>
 		<p>
