@@ -28,7 +28,7 @@ export const eventTimes = (start, length = HOUR) => ({
 /** In the Agenda or the time picker, from this week. */
 export async function showNextMonday(page) {
 	await button(page, 'Semana siguiente').click();
-	await button(page, /^lunes \d/).click();
+	await button(page, /^lun \d/).click();
 }
 
 /** The card that says all of `texts`. */

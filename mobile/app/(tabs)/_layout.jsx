@@ -25,7 +25,7 @@ const tab = (title, icon) => ({
 const badge = (count) =>
 	count > 0 && {
 		tabBarBadge: count > 99 ? '99+' : count,
-		tabBarAccessibilityLabel: `Mensajes, ${count} por atender`,
+		tabBarAccessibilityLabel: `Por atender: ${count}, Mensajes`,
 	};
 
 export default function TabsLayout() {

@@ -2,7 +2,7 @@ import { Pressable, useWindowDimensions, View } from 'react-native';
 import { CalendarProvider, WeekCalendar } from 'react-native-calendars';
 import { palette } from '@/constants/palette';
 import { classes } from '@/lib/classes';
-import { dayName, daysAfter, formatDay, mondayOf, weekOf } from '@/lib/days';
+import { daysAfter, formatDay, mondayOf, weekOf } from '@/lib/days';
 import { capitalized, counted } from '@/lib/words';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
@@ -17,7 +17,7 @@ const CAPPED = { maxFontSizeMultiplier: 1.3 };
 /** Only the week on show has a `marking`; its neighbours wait off screen for a swipe. */
 function DayCell({ date, marking, onPress }) {
 	const { selected, isToday, count } = marking ?? {};
-	const name = dayName(date.dateString);
+	const name = formatDay(date.dateString, "EEE d 'de' MMMM");
 	return (
 		<Pressable
 			role="button"

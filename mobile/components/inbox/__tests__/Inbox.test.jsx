@@ -39,7 +39,7 @@ test.each(['handoff:opened', 'connect'])(
 		server.answers['GET /conversations'] = list([conversation(HANDOFF)], { attentionCount: 1 });
 		await announce(event, { conversationId: 'c1' });
 		expect(await screen.findByText('Tema clínico')).toBeOnTheScreen();
-		expect(screen.getByLabelText('Mensajes, 1 por atender')).toBeOnTheScreen();
+		expect(screen.getByLabelText('Por atender: 1, Mensajes')).toBeOnTheScreen();
 	},
 );
 
