@@ -11,7 +11,7 @@ export const sandboxEnvironment = (state, { url, standIns }) => ({
 	DATABASE_URL: 'postgres://unused',
 	PUBLIC_URL: url,
 	SECRET_KEY: state.secretKey,
-	APP_ORIGINS: 'http://localhost:8081',
+	APP_ORIGINS: `http://localhost:8081 ${url.replace('127.0.0.1', 'localhost')}`,
 	WHATSAPP_TOKEN: state.whatsappToken,
 	WHATSAPP_APP_SECRET: state.whatsappAppSecret,
 	WHATSAPP_VERIFY_TOKEN: 'sandbox',
