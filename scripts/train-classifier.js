@@ -35,12 +35,10 @@ function readExamples() {
 	const labelled = linesIn('batches')
 		.map((line) => JSON.parse(line))
 		.map(({ intent, text }) => [intent, text]);
-	return [...written, ...labelled]
-		.filter(([intent]) => intent !== 'name')
-		.map(([intent, text]) => ({
-			intent: CLASSES.includes(intent) ? intent : 'answer',
-			words: wordsOf(tokenize(text)),
-		}));
+	return [...written, ...labelled].map(([intent, text]) => ({
+		intent: CLASSES.includes(intent) ? intent : 'answer',
+		words: wordsOf(tokenize(text)),
+	}));
 }
 
 // Park and Miller's generator, since Math.random cannot be seeded.

@@ -4,7 +4,10 @@ import { has, scan } from './text/phrases.js';
 export function readYesNo(tokens, expecting) {
 	const found = scan(['hesitating', 'agreeing', 'declining'], tokens);
 	const says = (name) => found.some(({ list }) => list === name);
-	if (says('declining') && !(found[0].list === 'agreeing' && has('firmYes', tokens))) return 'no';
+	// In "no, no, sí, cancélela" the answer is the last one given.
+	const endsOnYes = found.at(-1)?.list === 'agreeing' && has('yesAfterAll', tokens);
+	const isFirmYes = endsOnYes || (found[0]?.list === 'agreeing' && has('firmYes', tokens));
+	if (says('declining') && !isFirmYes) return 'no';
 	if (says('hesitating')) return undefined;
 	const stated = found.some(({ list, start }) => list === 'agreeing' && !tokens[start].clause.asks);
 	if (stated) return 'yes';

@@ -93,8 +93,11 @@ function isEnquiry(tokens) {
 }
 
 /** The one offered slot that the message picks, if it picks exactly one. */
-export function readChoice(tokens, { wanted, mentions, today, offered }) {
-	if (!offered.length || isEnquiry(tokens)) return undefined;
+export function readChoice(tokens, { wanted, mentions, references, today, offered }) {
+	const leansOnAppointment =
+		references.some(({ list }) => list === 'sameHour') &&
+		!mentions.some(({ list }) => list === 'clockTime');
+	if (!offered.length || leansOnAppointment || isEnquiry(tokens)) return undefined;
 	const slots = offered.map((slot, index) => ({ ...slot, place: index + 1 }));
 	// "El 2" is a date and "la 1" an hour, but with a list in view they are places in it.
 	const isPlace = ({ start, end, bound }) =>

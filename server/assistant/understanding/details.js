@@ -1,6 +1,11 @@
 import { consistsOf, has, without } from './text/phrases.js';
 
-const TOPIC_LISTS = { address: 'askingAddress', hours: 'askingHours', modes: 'askingModes' };
+const TOPIC_LISTS = {
+	address: 'askingAddress',
+	hours: 'askingHours',
+	modes: 'askingModes',
+	duration: 'askingDuration',
+};
 const KEYWORDS = new Map([
 	['confirmo', 'confirm'],
 	['confirmar', 'confirm'],
@@ -10,9 +15,9 @@ const KEYWORDS = new Map([
 	['alta', 'start'],
 ]);
 
-/** Keywords act unasked, so they are read as typed, never respelled. */
+/** Keywords act unasked, so they are read as typed, never respelled, and never as a question. */
 export function readKeyword(tokens) {
-	return tokens.length === 1 ? KEYWORDS.get(tokens[0].typed) : undefined;
+	return tokens.length === 1 && !tokens[0].clause.asks ? KEYWORDS.get(tokens[0].typed) : undefined;
 }
 
 export function readPrivacy(tokens, expecting) {
@@ -26,8 +31,11 @@ export function readPrivacy(tokens, expecting) {
 export function readMode(tokens) {
 	const meant = without('modeRefused', tokens);
 	const [online, inPerson] = [has('online', meant), has('inPerson', meant)];
-	if (online === inPerson) return undefined;
-	return online ? 'online' : 'in_person';
+	if (online !== inPerson) return online ? 'online' : 'in_person';
+	if (online || meant === tokens) return undefined;
+	const [notOnline, notInPerson] = [has('online', tokens), has('inPerson', tokens)];
+	if (notOnline === notInPerson) return undefined;
+	return notOnline ? 'in_person' : 'online';
 }
 
 export function readTopics(tokens) {
@@ -36,4 +44,17 @@ export function readTopics(tokens) {
 	const asksMode =
 		(has('online', asked) || has('inPerson', asked)) && !has('bookingOutright', asked);
 	return asksMode && !topics.length ? ['modes'] : topics;
+}
+
+/** What the patient's wording says about the course of the conversation. */
+export function readManner(tokens, cues) {
+	const waits = has('waiting', tokens);
+	return {
+		waits,
+		keeps: cues.holds || (!waits && has('leaving', tokens)),
+		hedged: has('hedging', tokens),
+		anyChoice: has('anySlot', tokens),
+		another: !cues.moves && !cues.cancels && has('newAppointment', tokens),
+		corrects: has('takingBack', tokens),
+	};
 }

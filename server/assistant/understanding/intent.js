@@ -1,11 +1,11 @@
 import { readYesNo } from './answers.js';
 import { readChoice } from './choice.js';
 import { schedulingIntent } from './scheduling.js';
-import { consistsOf, has, without } from './text/phrases.js';
+import { consistsOf, find, has, without } from './text/phrases.js';
 
 const LONGEST_BARE_MODE = 7;
 
-function answerToSlots({ tokens, time, cues, topics }) {
+function answerToSlots({ tokens, time, cues, topics, manner }) {
 	if (cues.cancels && !time.wanted.length) return undefined;
 	if (cues.asksOwn && cues.owns) return undefined;
 	const picked = readChoice(tokens, time);
@@ -16,6 +16,13 @@ function answerToSlots({ tokens, time, cues, topics }) {
 			: { intent: 'practice_info' };
 	}
 	if (time.wanted.some(({ direction }) => !direction)) return { intent: 'book' };
+	if (manner.waits) return undefined;
+	// Willing, but with no one slot named: the list is asked for again.
+	const isWilling =
+		manner.anyChoice ||
+		has('takingOne', tokens) ||
+		find('place', without('placeRefused', tokens)).length > 1;
+	if (isWilling && !time.mentions.some(({ role }) => role === 'refused')) return { intent: 'book' };
 	const turnsDown = has('turningDown', tokens) || time.mentions.length > 0;
 	if (has('leaving', tokens) && !has('askingMore', tokens)) return { intent: 'no' };
 	return turnsDown || cues.seeksOther || cues.unable || cues.misses
@@ -23,7 +30,7 @@ function answerToSlots({ tokens, time, cues, topics }) {
 		: undefined;
 }
 
-function answerToYesNo({ tokens, time, cues }) {
+function answerToYesNo({ tokens, time, cues, manner }) {
 	const answer = readYesNo(tokens, 'yes_no');
 	const proposes = time.wanted.length > 0 && (answer !== 'yes' || has('objecting', tokens));
 	if (cues.moves) return undefined;
@@ -32,7 +39,7 @@ function answerToYesNo({ tokens, time, cues }) {
 	if (answer === 'yes' && cues.seeksOther) return { intent: 'no' };
 	if (answer === 'yes' && has('sparing', tokens)) return { intent: 'no' };
 	if (answer) return { intent: answer };
-	return cues.holds || has('leaving', tokens) ? { intent: 'no' } : undefined;
+	return manner.keeps ? { intent: 'no' } : undefined;
 }
 
 function answerToConsent({ tokens }) {
@@ -67,6 +74,8 @@ function unprompted(message) {
 	if (consistsOf(['thanking', 'greeting', 'acknowledging', 'courtesy'], tokens)) {
 		return { intent: smallTalk(tokens) ?? (has('hailing', tokens) ? 'greeting' : 'other') };
 	}
+	if (message.manner.waits && !time.wanted.length)
+		return { intent: has('announcing', tokens) ? 'greeting' : 'thanks' };
 	if (mode && !time.mentions.length && tokens.length <= LONGEST_BARE_MODE)
 		return { intent: 'book' };
 	if (has('leaving', tokens) && !time.wanted.length) return { intent: 'thanks', isWeak: true };

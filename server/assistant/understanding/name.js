@@ -137,6 +137,20 @@ function nameSpan(tokens, expecting) {
 	return (isFuller ? unannounced : announced) ?? unannounced ?? wholeReply(tokens);
 }
 
+/** Where a common given name, and the unknown words after it, stand anywhere in a message. */
+export function findPersonNames(tokens) {
+	const spans = [];
+	tokens.forEach((token, at) => {
+		if (!token.typed) return;
+		const continues = spans.at(-1)?.end === at && !token.opensClause;
+		const isName = isListedName(token)
+			? continues || !isKnown(token.typed)
+			: continues && isCapitalised(token) && looksLikeName(token);
+		if (isName) spans.push({ start: at, end: at + 1 });
+	});
+	return spans;
+}
+
 /** A person's name as typed, with its place among the tokens, where the message gives one. */
 export function readName(tokens, text, expecting) {
 	const span = nameSpan(tokens.map(asTyped), expecting);

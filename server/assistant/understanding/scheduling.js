@@ -13,7 +13,7 @@ export function readCues(tokens) {
 	return {
 		cancels: stands('cancelling'),
 		moves: stands('moving'),
-		misses: stands('missing'),
+		misses: stands('missing') && !has('modeRefused', tokens),
 		unable: stands('unable'),
 		books: has('booking', without('missing', meant)),
 		booksOutright: has('bookingOutright', meant),

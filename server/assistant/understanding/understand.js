@@ -1,11 +1,11 @@
 import { readEmoji } from './answers.js';
-import { readKeyword, readMode, readPrivacy, readTopics } from './details.js';
+import { readKeyword, readManner, readMode, readPrivacy, readTopics } from './details.js';
 import { readIntent } from './intent.js';
 import { readName } from './name.js';
 import { readHealth } from './safety.js';
 import { readCues } from './scheduling.js';
 import { withSecondOpinion } from './second-opinion.js';
-import { has, hide } from './text/phrases.js';
+import { hide } from './text/phrases.js';
 import { tokenize } from './text/tokens.js';
 import { aboutOf, readTime, wishOf } from './time/wish.js';
 
@@ -41,6 +41,7 @@ export function understand({ text, now, expecting, offered }) {
 		privacy: readPrivacy(tokens, expecting),
 		topics: readTopics(tokens),
 		mode: readMode(tokens),
+		manner: readManner(tokens, cues),
 	};
 	const health = readHealth(tokens);
 	const isHinted = health === 'hint';
@@ -57,6 +58,6 @@ export function understand({ text, now, expecting, offered }) {
 		topics: message.topics.length ? message.topics : undefined,
 		privacy: message.privacy,
 		keyword: readKeyword(everyToken),
-		keeps: cues.holds || has('leaving', tokens),
+		...message.manner,
 	});
 }

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
 import { describe, it } from 'node:test';
 import { covers, read } from './read.js';
 
@@ -35,6 +36,7 @@ describe('in every state of the conversation', () => {
 			assert.equal(read('cancelar.', expecting).keyword, 'cancel');
 			assert.equal(read('Stop', expecting).keyword, 'stop');
 			assert.equal(read('ALTA', expecting).keyword, 'start');
+			assert.equal(read('Cancelar?', expecting).keyword, undefined);
 			assert.equal(read('quiero cancelar', expecting).keyword, undefined);
 			assert.equal(read('tengo la presión alta', expecting).keyword, undefined);
 		}
@@ -177,6 +179,49 @@ describe('names', () => {
 		]) {
 			assert.equal(read(text, 'name').name, undefined, text);
 		}
+	});
+});
+
+describe('short talk in the middle of a conversation', () => {
+	const talk = readFileSync(
+		new URL('../../../../corpus/training/short-talk.tsv', import.meta.url),
+		'utf8',
+	);
+
+	it('never escalates as health', () => {
+		const texts = talk
+			.trim()
+			.split('\n')
+			.map((line) => line.split('\t')[1]);
+		for (const expecting of STATES) {
+			const escalates = (text) => ['clinical', 'emergency'].includes(read(text, expecting).intent);
+			assert.deepEqual(
+				[...texts, 'Ximena Arriaga', 'ya me cansé', 'ya se durmió'].filter(escalates),
+				[],
+			);
+		}
+	});
+
+	it('asks for a moment without leaving', () => {
+		for (const text of [
+			'un momento',
+			'déjeme checar y le aviso',
+			'todavía no sé',
+			'una pregunta',
+		]) {
+			const { waits, keeps } = read(text, 'slot');
+			assert.deepEqual({ waits, keeps }, { waits: true, keeps: undefined }, text);
+		}
+	});
+
+	it('shows doubt, indifference, a second appointment and a correction', () => {
+		assert.equal(read('creo que sí, le confirmo al rato').hedged, true);
+		assert.equal(read('confirmo').hedged, undefined);
+		assert.equal(read('me da igual', 'slot').anyChoice, true);
+		assert.equal(read('quiero otra cita').another, true);
+		assert.equal(read('quiero cambiar a otra cita').another, undefined);
+		assert.equal(read('no, el miércoles').corrects, true);
+		assert.equal(read('el miércoles').corrects, undefined);
 	});
 });
 

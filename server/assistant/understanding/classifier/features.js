@@ -53,6 +53,7 @@ const KIND_WEIGHT = 0.4;
 const WORD_WEIGHT = 0.25;
 const GRAM_WEIGHT = 0.1;
 const USUAL_LENGTH = 8;
+const SHORTEST_LENGTH = 5;
 const LENGTH_POWER = 0.35;
 
 const mix = (hash, code) => Math.imul(hash ^ code, FNV_PRIME);
@@ -76,7 +77,7 @@ export function wordsOf(tokens) {
 /** Hashed words, kinds, word pairs and runs of letters, as a map from bucket to weight. */
 export function featuresOf(words) {
 	const features = new Map();
-	const damping = (USUAL_LENGTH / Math.max(words.length, 2)) ** LENGTH_POWER;
+	const damping = (USUAL_LENGTH / Math.max(words.length, SHORTEST_LENGTH)) ** LENGTH_POWER;
 	const add = (hash, weight) => {
 		const bucket = (hash ^ (hash >>> 15)) & (BUCKETS - 1);
 		features.set(bucket, Math.max(weight * damping, features.get(bucket) ?? 0));

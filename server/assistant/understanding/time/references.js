@@ -36,7 +36,7 @@ function shiftedHours({ direction, step }, earlier, others, { offered }) {
 	if (direction && isSpelledOut) return undefined;
 	const lastHours = earlier.find(({ kind }) => kind === 'hour');
 	if (!direction && lastHours?.range) return { range: lastHours.range };
-	const times = anchorTimes(earlier, others, offered);
+	const times = anchorTimes(earlier, others, direction ? offered : []);
 	const [first, last] = [Math.min(...times), Math.max(...times)];
 	if (!direction || step) {
 		if (first !== last) return undefined;
