@@ -66,7 +66,7 @@ export async function commitDecision(tx, s, thread, decision, { hasOtherPractice
 	const { conversationId } = thread;
 	const dialogue = { ...s.dialogue, ...decision.dialogue };
 	// A question counts as asked from the moment that its message is queued.
-	if (decision.dialogue?.askedAt) dialogue.askedAt = tx.now.getTime();
+	if (decision.reply && decision.dialogue?.askedAt) dialogue.askedAt = tx.now.getTime();
 	await tx.db
 		.updateTable('conversations')
 		.set({ dialogue: JSON.stringify(dialogue), phoneNumberId: s.message.phoneNumberId })

@@ -1,6 +1,12 @@
 import { loadPractice, practicesWithCodes } from '#server/accounts/practice';
 import { readWithoutContext } from './reading.js';
-import { possibleCodes, threadContinued, threadNamed, withoutCodes } from './routing.js';
+import {
+	possibleCodes,
+	threadAnswered,
+	threadContinued,
+	threadMentioned,
+	withoutCodes,
+} from './routing.js';
 
 async function threadQuoted(db, threads, quotedId) {
 	if (!quotedId || threads.length < 2) return null;
@@ -45,8 +51,10 @@ export async function findPractice(db, message, threads, now) {
 	if (threads.length === 1) return inThread(threads[0]);
 
 	const { keyword, intent } = readWithoutContext(message.text, now);
-	const named = message.othersAwait && intent !== 'emergency' && threadNamed(threads, message.text);
+	const named =
+		message.othersAwait && intent !== 'emergency' && threadAnswered(threads, message.text);
 	if (named) return inThread(named, { answersWhich: true });
 	const continued = threadContinued(threads, { keyword, now });
-	return continued ? inThread(continued) : found;
+	const mentioned = threadMentioned(threads, message.text) ?? continued;
+	return continued && mentioned === continued ? inThread(continued) : found;
 }

@@ -39,16 +39,45 @@ export function threadContinued(threads, { keyword, now }) {
 	return now - recent.patientWroteAt < EXCHANGE_LASTS && !isOvertaken ? recent : null;
 }
 
-const wordsOf = (text) => foldName(text).match(/[a-z]{3,}|\d+/g) ?? [];
+// Titles are shortened in a practice's name, and spelled out in a message.
+const TITLES = {
+	doctor: 'dr',
+	doctora: 'dra',
+	psicologo: 'psic',
+	psicologa: 'psic',
+	nutriologo: 'nut',
+	nutriologa: 'nut',
+	licenciado: 'lic',
+	licenciada: 'lic',
+};
+const NAME_FOLLOWS = new Set(['con', ...Object.values(TITLES)]);
 const MOST_WORDS_IN_AN_ANSWER = 5;
 
+const wordsOf = (text) =>
+	(foldName(text ?? '').match(/[a-z]{3,}|\bdr\b/g) ?? []).map((word) =>
+		Object.hasOwn(TITLES, word) ? TITLES[word] : word,
+	);
+
+function bestMatch(threads, words) {
+	const shared = (thread) =>
+		wordsOf(thread.displayName).filter((word) => words.includes(word)).length;
+	const [best, second] = threads.toSorted((one, other) => shared(other) - shared(one));
+	return shared(best) > shared(second) ? best : null;
+}
+
 /** The thread named by a typed answer to "¿para qué consultorio?": its number, or part of its name. */
-export function threadNamed(threads, text) {
+export function threadAnswered(threads, text) {
 	const place = /^\W*(?:(?:el|la|opci[oó]n|n[uú]mero)\s+)*(\d{1,2})\W*$/i.exec(text);
 	if (place) return threads[place[1] - 1] ?? null;
-	const typed = wordsOf(text);
-	const shared = (thread) =>
-		wordsOf(thread.displayName ?? '').filter((word) => typed.includes(word)).length;
-	const [best, second] = threads.toSorted((one, other) => shared(other) - shared(one));
-	return typed.length <= MOST_WORDS_IN_AN_ANSWER && shared(best) > shared(second) ? best : null;
+	const words = wordsOf(text);
+	return words.length <= MOST_WORDS_IN_AN_ANSWER ? bestMatch(threads, words) : null;
+}
+
+/** The thread whose professional a message mentions, as in "una cita con el Dr. Salas". */
+export function threadMentioned(threads, text) {
+	const words = wordsOf(text);
+	const names = words.filter(
+		(word, at) => NAME_FOLLOWS.has(words[at - 1]) && !NAME_FOLLOWS.has(word),
+	);
+	return bestMatch(threads, names);
 }

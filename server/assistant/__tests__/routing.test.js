@@ -139,3 +139,9 @@ test('a stranger is forgotten after a day', async () => {
 	await world.advance(24 * HOUR);
 	assert.equal(await isRemembered(), false);
 });
+
+test('a message that names the other professional does not continue the exchange', async () => {
+	const { patient } = await patientOfTwo();
+	assert.match((await patient.say('quiero cita el lunes con la psicóloga Torres')).text, WHICH);
+	assert.match((await patient.say('la psicóloga')).text, /Ana Torres[^]*Lunes/);
+});

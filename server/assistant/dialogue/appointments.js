@@ -2,7 +2,8 @@
 import { fitsWindows } from '#server/scheduling/offer';
 import * as replies from '../replies/appointments.js';
 import { NOTHING_TO_MOVE } from '../replies/booking.js';
-import { book, goalUnderWay, move, newGoal, withMessage } from './booking.js';
+import { NOT_THAT_DAY } from '../replies/general.js';
+import { book, goalUnderWay, move, newGoal, undoCancellation, withMessage } from './booking.js';
 import { showAppointments, staleButton } from './fallbacks.js';
 import { ask, leadWith, tell } from './state.js';
 
@@ -55,6 +56,10 @@ export function askWhich(s, action, candidates, goal = null) {
 export const findShown = (s, id, start) =>
 	s.appointments.find((appointment) => appointment.id === id && appointment.startAt === start);
 
+/** The message points at a day or hour on which the patient has nothing. */
+const isMistaken = ({ reading: { about }, appointments }) =>
+	about && !appointments.some(({ startAt }) => fitsWindows(about, startAt));
+
 function meantBy(s, likely) {
 	const { about } = s.reading;
 	const named = about ? s.appointments.filter(({ startAt }) => fitsWindows(about, startAt)) : [];
@@ -76,15 +81,19 @@ export const awaitingConfirmation = (s) =>
 export function requestCancel(s) {
 	const candidates = meantBy(s, inFocus(s));
 	if (candidates.length === 0) return showAppointments(s);
-	return candidates.length === 1
-		? askToCancel(s, candidates[0])
-		: askWhich(s, 'cancel', candidates);
+	const question =
+		candidates.length === 1 ? askToCancel(s, candidates[0]) : askWhich(s, 'cancel', candidates);
+	return leadWith(isMistaken(s) && NOT_THAT_DAY, question);
 }
 
 export function requestConfirm(s) {
 	const candidates = meantBy(s, awaitingConfirmation(s));
-	if (candidates.length === 0) return showAppointments(s);
-	return candidates.length === 1 ? confirm(s, candidates[0]) : askWhich(s, 'confirm', candidates);
+	if (candidates.length === 0) return undoCancellation(s) ?? showAppointments(s);
+	const [first] = candidates;
+	if (s.reading.hedged || s.reading.waits) return tell(replies.unconfirmed(s.practice, first));
+	if (candidates.length > 1)
+		return leadWith(isMistaken(s) && NOT_THAT_DAY, askWhich(s, 'confirm', candidates));
+	return isMistaken(s) ? leadWith(NOT_THAT_DAY, askToAttend(s, first)) : confirm(s, first);
 }
 
 /** `earlier` is a booking under way that turns out to be a move. */
@@ -102,7 +111,7 @@ function yesOrNo({ message: { tap }, reading, asked, dialogue }) {
 		const isThisQuestion = asked === 'cancel' && tap.subject === dialogue.about.ids[0];
 		return isThisQuestion ? { cancel_yes: 'yes', keep: 'no' }[tap.action] : null;
 	}
-	if (reading.emojiOnly) return null;
+	if (reading.emojiOnly || reading.hedged) return null;
 	// "Confirmo" under "¿Cancelo tu cita?" could mean either thing.
 	if (reading.keyword === 'confirm') return asked === 'attend' ? 'yes' : null;
 	if (reading.keyword === 'cancel') return asked === 'cancel' ? 'yes' : null;

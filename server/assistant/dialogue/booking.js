@@ -26,6 +26,8 @@ export function withMessage({ practice, reading, now }, goal) {
 
 const movingIn = (s, goal) => s.appointments.find(({ id }) => id === goal.moving);
 
+const changesMode = (goal, moving) => moving && goal.mode !== moving.mode;
+
 /** Why a goal cannot go on, as a decision, or null. */
 function obstacle(s, goal) {
 	if (goal.moving)
@@ -46,8 +48,11 @@ export function pursue(s, wanted) {
 		return ask(s, 'mode', replies.modeQuestion(s.practice, wanted), { goal: wanted });
 	}
 	const moving = movingIn(s, wanted);
-	const wish =
+	const stated =
 		wanted.wish && relativeTo(timezone, (moving ?? s.appointments[0])?.startAt, wanted.wish);
+	// A change of mode alone keeps the time.
+	const wish =
+		stated ?? (isOffered && changesMode(wanted, moving) ? wishForTime(moving.startAt) : null);
 	const goal = { ...wanted, wish, mode: isOffered ? wanted.mode : modes[0] };
 	return withoutQuestion({
 		lead: wanted.mode && !isOffered && !s.reading.topics ? modesOffered(s.practice) : '',
@@ -84,6 +89,14 @@ export const showDay = (s, goal, slot) =>
 export const showSlot = (s, goal, slot) =>
 	pursue(s, { ...withMessage(s, goal), wish: wishForTime(slot), seen: [] });
 
+/** Offers again what the patient has just cancelled; null if there is no such thing. */
+export function undoCancellation(s) {
+	const { cancelled } = s.dialogue;
+	if (!(s.now - cancelled?.at <= DAY) || s.appointments.length > 0) return null;
+	const goal = { ...newGoal(s), mode: cancelled.mode };
+	return leadWith(replies.JUST_CANCELLED, showSlot(s, goal, cancelled.start));
+}
+
 export function take(s, wanted, start) {
 	const goal = s.practice.modes.includes(s.reading.mode)
 		? { ...wanted, mode: s.reading.mode }
@@ -93,14 +106,20 @@ export function take(s, wanted, start) {
 
 export function afterOffer(s, { goal, moving }, free) {
 	const { practice } = s;
-	const others = free.filter((start) => start !== moving?.startAt);
+	const others = free.filter((start) => start !== moving?.startAt || changesMode(goal, moving));
 	if (others.length === 0) return leadWith(replies.NO_SLOTS, handOff(s, 'requested'));
 
 	const { fit, slots } = chooseOffer(others, { ...goal, timezone: practice.timezone });
 	const lastStart = bookableRange(practice, s.now).to;
 	const isBeyond = fit === 'nearest' && goal.wish.windows.every(({ from }) => from > lastStart);
 	const existing = moving ? null : s.appointments[0];
-	const question = replies.slotQuestion(practice, goal, { slots, fit, moving, existing });
+	const question = replies.slotQuestion(practice, goal, {
+		slots,
+		fit,
+		moving,
+		existing,
+		name: s.patient.name,
+	});
 	const state = { offered: slots, goal: fit === 'again' ? { ...goal, seen: [] } : goal };
 	return leadWith(
 		isBeyond && replies.openUntil(practice, lastStart),
@@ -113,6 +132,7 @@ export const afterLosingSlot = (s, { goal }) =>
 
 /** Said only once the calendar event exists. */
 export function afterTaking(s, { moving }, appointment) {
-	const receipt = appointmentMessage(moving ? 'moved' : 'booked', s.practice, appointment);
-	return { ...tell(receipt), flag: false };
+	const hasNewTime = moving && moving.startAt !== Number(appointment.startAt);
+	const receipt = appointmentMessage(hasNewTime ? 'moved' : 'booked', s.practice, appointment);
+	return andThen(tell(receipt), { flag: false, dialogue: { cancelled: null } });
 }

@@ -9,7 +9,7 @@ import { handOff, staleButton } from './fallbacks.js';
 import { seekConsent, seekName } from './introduction.js';
 import { answerReminder } from './reminders.js';
 import { handleRequest } from './requests.js';
-import { andThen, leadWith, tell, withoutQuestion } from './state.js';
+import { andThen, leadWith, tell, withoutQuestion, withoutRepeat } from './state.js';
 
 const HANDOFF_INTENTS = { human: 'requested', complaint: 'complaint' };
 
@@ -104,8 +104,11 @@ function afterAction(s, action, { free, appointment, problem, calendarFailed }) 
 	}
 	if (action.type === 'take') return afterTaking(s, action, appointment);
 	if (action.type === 'confirm') return tell(confirmed(s.practice, appointment));
-	return tell(appointmentMessage('cancelled', s.practice, appointment));
+	const cancelled = { start: Number(appointment.startAt), mode: appointment.mode, at: s.now };
+	return andThen(tell(appointmentMessage('cancelled', s.practice, appointment)), {
+		dialogue: { cancelled },
+	});
 }
 
 export const resume = (s, { action, ...decision }, result) =>
-	andThen(decision, afterAction(s, action, result));
+	withoutRepeat(s, andThen(decision, afterAction(s, action, result)));

@@ -30,6 +30,12 @@ export function askAgain(s, lead) {
 	return leadWith(lead, s.asked ? repeat : showMenu(s));
 }
 
+/** Leaves the open question open, without asking it again. */
+export const keepWaiting = ({ now, asked }) => ({
+	reply: { text: general.NO_HURRY },
+	dialogue: asked ? { askedAt: now } : {},
+});
+
 /** The first time, `retry` with an apology. The second time in a row, a person takes over. */
 export function notUnderstood(s, retry = askAgain) {
 	const isUnreadable = CANNOT_READ.includes(s.message.kind) && !s.message.text;

@@ -38,11 +38,15 @@ function consentAnswer({ message, reading, asked, dialogue }) {
 	// Nobody accepts a notice that they have not been given.
 	if (!dialogue.noticeAt || message.receivedAt < dialogue.noticeAt) return null;
 	if (message.tap) return { accept: 'yes', refuse: 'no' }[message.tap.action];
-	return asked === 'consent' && !reading.emojiOnly ? reading.intent : null;
+	return asked === 'consent' && !reading.emojiOnly && !reading.hedged ? reading.intent : null;
 }
 
 const isMiss = ({ reading, message }) =>
-	reading.intent === 'other' && !reading.emojiOnly && message.kind !== 'tap' && !message.hasCode;
+	reading.intent === 'other' &&
+	!reading.emojiOnly &&
+	!reading.waits &&
+	message.kind !== 'tap' &&
+	!message.hasCode;
 
 export function seekConsent(s) {
 	const answer = consentAnswer(s);

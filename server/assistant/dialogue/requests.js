@@ -5,6 +5,7 @@ import * as booking from './booking.js';
 import {
 	askAgain,
 	factsAskedFor,
+	keepWaiting,
 	notUnderstood,
 	showAppointments,
 	staleButton,
@@ -49,13 +50,16 @@ function answerAboutSlots(s) {
 	const { reading, dialogue } = s;
 	if (!(s.asked === 'slot' || s.lapsedOffer) || s.crossed || reading.emojiOnly) return null;
 	const { goal, offered } = dialogue;
+	if (reading.wish?.sameHour && s.appointments.length > 0) return booking.book(s, goal);
 	if (reading.intent === 'choose') {
 		const slot = offered[reading.choice - 1];
 		// A day alone never books.
 		if (reading.chosenBy === 'day') return booking.showDay(s, goal, slot);
-		return (s.lapsedOffer ? booking.showSlot : booking.take)(s, goal, slot);
+		return (s.lapsedOffer || reading.hedged ? booking.showSlot : booking.take)(s, goal, slot);
 	}
 	if (s.lapsedOffer || reading.wish || reading.keeps) return null;
+	if (reading.anyChoice) return booking.showSlot(s, goal, offered[0]);
+	if (reading.hedged || reading.waits) return null;
 	if (reading.intent === 'more_options') return booking.showOthers(s, goal);
 	if (s.interrupted) return null;
 	if (reading.intent === 'no') return booking.showOthers(s, goal);
@@ -66,17 +70,35 @@ function answerAboutSlots(s) {
 
 const isMidway = (s) => Boolean(s.asked) && s.asked !== 'menu';
 
+const wantsOtherMode = ({ reading: { mode }, practice }, current) =>
+	practice.modes.includes(mode) && mode !== current;
+
+/** "¿Tiene en la tarde?" after a reminder, or "me equivoqué, era a las 11", asks for no second visit. */
+function meansToMove(s) {
+	const { another, corrects, wish } = s.reading;
+	if (s.appointments.length === 0 || another || s.message.hasCode) return false;
+	return s.justReminded || corrects || (!wish && wantsOtherMode(s, s.appointments[0].mode));
+}
+
 function onBook(s) {
 	// A time given in place of a yes or no is a wish to move that appointment.
 	if (s.reading.wish && ['cancel', 'attend'].includes(s.asked)) return appointments.requestMove(s);
 	if (s.asked === 'which' && s.reading.wish) return askAgain(s);
 	const goal = booking.goalUnderWay(s);
+	if (!goal && meansToMove(s)) return appointments.requestMove(s);
 	return booking.book(s, goal?.moving && s.message.hasCode ? null : goal);
 }
 
 function onCancel(s) {
 	const isLeavingBooking = isMidway(s) && s.appointments.length === 0;
 	return isLeavingBooking ? tell({ text: LEFT_AS_IS }) : appointments.requestCancel(s);
+}
+
+function onConfirm(s) {
+	if (s.asked === 'cancel') return askAgain(s, TO_BE_SURE);
+	return s.reading.keeps && isMidway(s)
+		? tell({ text: LEFT_AS_IS })
+		: appointments.requestConfirm(s);
 }
 
 const onThanks = (s) => (isMidway(s) && !s.interrupted ? askAgain(s) : tell({ text: WELCOME }));
@@ -89,7 +111,7 @@ const INTENTS = {
 	more_options: onBook,
 	reschedule: (s) => appointments.requestMove(s),
 	cancel: onCancel,
-	confirm: (s) => (s.asked === 'cancel' ? askAgain(s, TO_BE_SURE) : appointments.requestConfirm(s)),
+	confirm: onConfirm,
 	my_appointment: (s) => aside(s, showAppointments(s)),
 	practice_info: (s) => aside(s, tell({ text: factsAskedFor(s) })),
 	yes: (s) => (s.justReminded ? appointments.requestConfirm(s) : askAgain(s)),
@@ -99,16 +121,37 @@ const INTENTS = {
 	thanks: onThanks,
 };
 
-const MAY_BE_LEAVING = ['other', 'no', 'thanks', 'greeting', 'more_options'];
+const NO_REQUEST = ['other', 'yes', 'no', 'thanks', 'greeting', 'more_options'];
 const MAY_CARRY_A_WISH = ['other', 'yes', 'no', 'greeting', 'name', 'choose'];
 
+/** An answer to the mode question, or a change of mind about it. */
+function statesMode(s) {
+	const { intent, mode } = s.reading;
+	if (!mode || !['book', 'practice_info', ...NO_REQUEST].includes(intent)) return false;
+	const goal = booking.goalUnderWay(s);
+	return goal ? wantsOtherMode(s, goal.mode) : meansToMove(s);
+}
+
+/** The decision, if the patient asks for time, takes something back, or drops the matter. */
+function onHesitation(s) {
+	const { waits, hedged, corrects, keeps } = s.reading;
+	if (waits || hedged) return s.justReminded ? appointments.requestConfirm(s) : keepWaiting(s);
+	if (keeps) return tell({ text: LEFT_AS_IS });
+	if (!corrects || isMidway(s)) return null;
+	return (
+		booking.undoCancellation(s) ?? (s.appointments.length > 0 ? appointments.requestMove(s) : null)
+	);
+}
+
 function onText(s) {
-	const { intent, keeps, wish, mode, emojiOnly } = s.reading;
+	const { intent, wish, anyChoice, emojiOnly } = s.reading;
 	if (emojiOnly)
 		return intent === 'other' || ['cancel', 'attend'].includes(s.asked) ? askAgain(s) : {};
-	if (keeps && !wish && MAY_BE_LEAVING.includes(intent)) return tell({ text: LEFT_AS_IS });
-	const answersMode = s.asked === 'mode' && mode && !s.reading.topics;
-	if (answersMode || (wish && MAY_CARRY_A_WISH.includes(intent))) return onBook(s);
+	if (statesMode(s) || (wish && MAY_CARRY_A_WISH.includes(intent))) return onBook(s);
+	if (s.asked === 'mode' && anyChoice)
+		return booking.book(s, { ...s.dialogue.goal, mode: s.practice.modes[0] });
+	const withoutRequest = !wish && NO_REQUEST.includes(intent) && onHesitation(s);
+	if (withoutRequest) return withoutRequest;
 	if (intent in INTENTS) return INTENTS[intent](s);
 	if (s.message.kind === 'tap') return staleButton(s);
 	return s.message.hasCode ? onBook(s) : notUnderstood(s);
@@ -118,5 +161,6 @@ export function handleRequest(s) {
 	const answer = appointments.answerAboutAppointment(s) ?? answerAboutSlots(s);
 	if (s.message.tap) return answer ?? onTap(s);
 	const decision = answer ?? onText(s);
-	return s.reading.intent === 'practice_info' ? decision : leadWith(factsAskedFor(s), decision);
+	const isAnswered = s.reading.intent === 'practice_info' && !answer && !statesMode(s);
+	return isAnswered ? decision : leadWith(factsAskedFor(s), decision);
 }

@@ -5,6 +5,7 @@
 //   about           { action, ids, viaReminder }: the appointments that it is about
 //   goal            the booking or move under way: { id, moving, mode, wish, seen }
 //   misses          messages in a row that were not understood
+//   cancelled       { start, mode, at } of what the patient last cancelled, should they regret it
 //   noticeAt        when the privacy notice was given
 //   namedIn         a message from before consent that holds the name, which may not be kept yet
 //   unavailableAt   when we last said that the practice takes no bookings
@@ -21,6 +22,13 @@ export const ask = ({ now }, asked, reply, state) => ({
 	reply,
 	dialogue: { ...NO_QUESTION, asked, askedAt: now, question: reply, ...state },
 });
+
+/** Quick messages in a row that lead to the very same question get it once. */
+export function withoutRepeat({ crossed, dialogue: { question, askedAt } }, decision) {
+	const wording = (reply) => [reply?.text, ...(reply?.options ?? []).map(({ id }) => id)].join();
+	const isRepeat = crossed && !decision.lead && wording(decision.reply) === wording(question);
+	return isRepeat ? andThen(decision, { reply: null, dialogue: { askedAt } }) : decision;
+}
 
 /** A reply that ends whatever was under way. */
 export const tell = (reply) => ({ reply, dialogue: { ...NO_QUESTION, goal: null } });

@@ -71,6 +71,15 @@ export const confirmed = (practice, appointment) => ({
 	text: `Gracias, tu cita con ${practice.displayName} del ${when(practice, appointment)} quedó confirmada.`,
 });
 
+export const unconfirmed = (practice, appointment) => ({
+	text: `Sin problema, tu cita del ${when(practice, appointment)} sigue en pie. Avísame cuando sepas.`,
+	options: optionsFor(practice, appointment, {
+		confirm: 'Confirmar',
+		change: 'Cambiar',
+		cancel: 'Cancelar',
+	}),
+});
+
 export const kept = (practice, appointment) => ({
 	text: `De acuerdo, tu cita del ${when(practice, appointment)} sigue en pie.`,
 });

@@ -4,6 +4,7 @@ import { capitalised, dayOf, shortWhenOf, timeOf, whenOf } from '#server/wording
 import { tapId } from '#server/wording/taps';
 
 export const SLOT_GONE = 'Ese horario ya no está disponible.';
+export const JUST_CANCELLED = 'Tu cita se canceló, pero puedo agendarla de nuevo.';
 export const NO_SLOTS = 'Por ahora no hay horarios libres.';
 export const NOTHING_TO_MOVE = 'No tienes citas próximas, pero puedo agendarte una.';
 
@@ -41,15 +42,16 @@ const INTRODUCTIONS = {
 	other: 'Tengo libre',
 };
 
-function situationLine({ timezone }, { moving, existing }) {
+function situationLine({ timezone }, { moving, existing, name }) {
 	if (moving) return `Cambiemos tu cita del ${whenOf(timezone, moving.startAt)}`;
 	return (
-		existing && `Ya tienes cita el ${whenOf(timezone, existing.startAt)} Esta sería una adicional.`
+		existing &&
+		`Ya tienes cita el ${whenOf(timezone, existing.startAt)} Esta sería otra más, a nombre de ${name}.`
 	);
 }
 
 /** `moving` is the appointment to move; `existing`, one that the patient may have meant to move. */
-export function slotQuestion(practice, goal, { slots, fit, moving, existing }) {
+export function slotQuestion(practice, goal, { slots, fit, moving, existing, name }) {
 	const { lines, options } = timeChoices(practice, slots, (start) =>
 		tapId(practice, 'slot', goal.id, start),
 	);
@@ -61,7 +63,11 @@ export function slotQuestion(practice, goal, { slots, fit, moving, existing }) {
 			? '¿Te queda bien? Si no, dime qué día u hora prefieres.'
 			: 'Elige uno o escribe su número. Si ninguno te queda, dime qué día u hora prefieres.';
 	return {
-		text: [situationLine(practice, { moving, existing }), `${introduction}\n${lines}`, question]
+		text: [
+			situationLine(practice, { moving, existing, name }),
+			`${introduction}\n${lines}`,
+			question,
+		]
 			.filter(Boolean)
 			.join('\n\n'),
 		options: [

@@ -8,6 +8,8 @@ export const PLEASE_TYPE =
 export const STALE_BUTTON = 'Esa opción ya no está vigente.';
 export const TO_BE_SURE = 'Para no equivocarme, responde sí o no.';
 export const WHICH_ONE = 'Solo me falta saber cuál horario prefieres.';
+export const NO_HURRY = 'Claro, aquí te espero.';
+export const NOT_THAT_DAY = 'No tienes cita en esa fecha u hora.';
 export const LEFT_AS_IS = 'De acuerdo, no hice ningún cambio.';
 export const WELCOME = 'Con gusto. Aquí estoy si necesitas algo más.';
 
@@ -73,7 +75,8 @@ const FACTS = {
 			: modesOffered(practice),
 	hours: ({ windows }) => ['Horario de atención:', ...weeklyHours(windows)].join('\n'),
 	modes: modesOffered,
+	duration: ({ slotMinutes }) => `Cada cita dura ${slotMinutes} minutos.`,
 };
 
-export const practiceFacts = (practice, topics = Object.keys(FACTS)) =>
+export const practiceFacts = (practice, topics = ['address', 'hours', 'modes']) =>
 	[...new Set(topics.map((topic) => FACTS[topic](practice)))].join('\n\n');
