@@ -29,6 +29,13 @@ export async function advanceMessage(tx, id, deliveryStatus, waMessageId = null)
 	for (const { professionalId, conversationId } of rows) {
 		tx.announce(professionalId, 'message:updated', { conversationId });
 	}
+	return rows.length > 0;
+}
+
+/** For a message whose row is gone, as when its appointment changed while it was on its way. */
+export async function markWithoutRow(tx, id, status, waMessageId) {
+	if (!(await advanceMessage(tx, id, status, waMessageId))) return;
+	await logReminder(tx, id, ...(status === 'failed' ? ['failed', 'undelivered'] : ['sent']));
 }
 
 /** Changes a row only if nothing else has happened to it since it was read. */
@@ -62,9 +69,10 @@ export async function markDelivered(tx, id, status, waMessageId) {
 		.where('id', '=', id)
 		.returningAll()
 		.executeTakeFirst();
+	if (!row) return markWithoutRow(tx, id, status, waMessageId);
 	await advanceMessage(tx, id, status, waMessageId);
-	if (row?.purpose === 'reminder') await logReminder(tx, id, 'sent');
-	if (row?.purpose === 'farewell') await forgetStrangers(tx, [row.personId]);
+	if (row.purpose === 'reminder') await logReminder(tx, id, 'sent');
+	if (row.purpose === 'farewell') await forgetStrangers(tx, [row.personId]);
 }
 
 export async function markFailed(tx, row, reason) {

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { advanceMessage, advances, markAccepted, markDelivered } from './outcomes.js';
+import { advances, markAccepted, markDelivered, markWithoutRow } from './outcomes.js';
 import { handleRefusal } from './refusals.js';
 
 const CALLBACK = /^([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}):(\d{1,9})$/;
@@ -35,7 +35,7 @@ export async function applyStatus(core, report) {
 			return markDelivered(tx, row.id, status, waMessageId);
 		}
 		if (!row.isLatest) return;
-		if (!row.state) return advanceMessage(tx, row.id, status, waMessageId);
+		if (!row.state) return markWithoutRow(tx, row.id, status, waMessageId);
 		if (status === 'sent') return markAccepted(tx, row, waMessageId);
 		if (row.state === 'unknown' || row.state === 'accepted') {
 			await handleRefusal(tx, core.log, row, errorCode ?? NO_REASON_GIVEN);

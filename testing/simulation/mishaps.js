@@ -4,6 +4,7 @@ import { googleFault, WHATSAPP_ERRORS, whatsappFault } from '../service-faults.j
 const WEIGHTS = {
 	nothing: 40,
 	googleHiccup: 12,
+	writeUnanswered: 6,
 	whatsappHiccup: 12,
 	googleOutage: 2,
 	whatsappOutage: 2,
@@ -27,6 +28,13 @@ export function createMishaps(stage, dice, reconnect) {
 	const MISHAPS = {
 		nothing() {},
 		googleHiccup: () => google.failNext({ ...googleFault(dice), count: dice.between(1, 3) }),
+		// Twice, so that the client's own retry goes unanswered too.
+		writeUnanswered: () =>
+			google.failNext({
+				match: dice.pick(['events.insert', 'events.patch']),
+				mode: 'drop',
+				count: 2,
+			}),
 		whatsappHiccup: () => whatsapp.failNext({ ...whatsappFault(dice), count: dice.between(1, 3) }),
 		googleOutage: outage(google, [{ status: 503 }, { mode: 'reset' }, { match: 'events.patch' }]),
 		whatsappOutage: outage(whatsapp, [{ code: 131000 }, { code: 190 }, { mode: 'reset' }]),
