@@ -4,7 +4,7 @@ import { tableOf } from './text/vocabulary.js';
 import { daysOf } from './time/day-sets.js';
 import { hoursOf } from './time/hour-spans.js';
 import { timeOf } from './time/hours.js';
-import { isAlternative } from './time/mentions.js';
+import { isAlternative } from './time/links.js';
 
 const ordinals = once(() => tableOf('ordinalTable'));
 

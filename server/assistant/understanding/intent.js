@@ -61,7 +61,8 @@ function smallTalk(tokens) {
 }
 
 function asksOnlyAboutPractice({ time, cues, topics }, scheduling) {
-	if (!topics.length || cues.booksOutright) return false;
+	const wantsModeAtTime = time.wanted.length > 0 && topics.every((topic) => topic === 'modes');
+	if (!topics.length || cues.booksOutright || wantsModeAtTime) return false;
 	if (scheduling === 'my_appointment') return !topics.includes('hours') && !cues.asksOwn;
 	return !scheduling || (scheduling === 'book' && !time.wanted.length);
 }
@@ -69,7 +70,8 @@ function asksOnlyAboutPractice({ time, cues, topics }, scheduling) {
 function unprompted(message) {
 	const { tokens, time, cues, mode } = message;
 	const scheduling = schedulingIntent(cues, time);
-	if (asksOnlyAboutPractice(message, scheduling)) return { intent: 'practice_info' };
+	if (asksOnlyAboutPractice(message, scheduling))
+		return { intent: 'practice_info', isCertain: message.topics.includes('duration') };
 	if (scheduling) return { intent: scheduling };
 	if (consistsOf(['thanking', 'greeting', 'acknowledging', 'courtesy'], tokens)) {
 		return { intent: smallTalk(tokens) ?? (has('hailing', tokens) ? 'greeting' : 'other') };
@@ -77,7 +79,7 @@ function unprompted(message) {
 	if (message.manner.waits && !time.wanted.length)
 		return { intent: has('announcing', tokens) ? 'greeting' : 'thanks' };
 	if (mode && !time.mentions.length && tokens.length <= LONGEST_BARE_MODE)
-		return { intent: 'book' };
+		return { intent: 'book', isCertain: true };
 	if (has('leaving', tokens) && !time.wanted.length) return { intent: 'thanks', isWeak: true };
 	if (has('perhapsNeedingPerson', tokens)) return { intent: 'human', isWeak: true };
 	const guess = time.mentions.length || time.references.length || mode ? 'book' : smallTalk(tokens);
@@ -90,6 +92,7 @@ export function readIntent(message) {
 	if (privacy) return { intent: privacy };
 	if (has('complaining', without('notComplaining', tokens))) return { intent: 'complaint' };
 	if (has('offTopic', tokens)) return { intent: 'other' };
+	if (has('askingForPerson', tokens)) return { intent: 'human', isCertain: true };
 	if (has('needingPerson', without('notNeedingPerson', tokens))) return { intent: 'human' };
 	return ANSWER_TO.get(expecting)?.(message) || unprompted(message);
 }

@@ -11,7 +11,7 @@ import { aboutOf, readTime, wishOf } from './time/wish.js';
 
 const ABOUT_EXISTING = ['cancel', 'confirm', 'my_appointment'];
 
-function timeFields({ time, cues }, intent) {
+function timeFields(time, cues, intent) {
 	if (ABOUT_EXISTING.includes(intent)) return { about: aboutOf(time, ['refused', 'wanted']) };
 	const givesUp = intent === 'reschedule' || cues.cancels || cues.misses;
 	return { about: aboutOf(time, givesUp ? ['refused'] : []), ...wishOf(time) };
@@ -32,12 +32,13 @@ export function understand({ text, now, expecting, offered }) {
 	const tokens = hide(everyToken, named ? [named] : []);
 	const slots = (expecting === 'slot' && offered) || [];
 	const cues = readCues(tokens);
+	const timeAs = (moves) => readTime(tokens, { now, offered: slots, moves });
 	const message = {
 		tokens,
 		expecting,
 		cues,
 		name: named?.name,
-		time: readTime(tokens, { now, offered: slots, moves: cues.moves }),
+		time: timeAs(cues.moves),
 		privacy: readPrivacy(tokens, expecting),
 		topics: readTopics(tokens),
 		mode: readMode(tokens),
@@ -47,13 +48,15 @@ export function understand({ text, now, expecting, offered }) {
 	const isHinted = health === 'hint';
 	const ruled = health && !isHinted ? { intent: health } : { ...readIntent(message), isHinted };
 	const { intent, choice, chosenBy, unsure } = withSecondOpinion(ruled, message);
+	// A move that no verb announced still has an old time and a new one.
+	const time = intent === 'reschedule' && !cues.moves ? timeAs(true) : message.time;
 	return withoutEmpty({
 		intent,
 		choice,
 		chosenBy,
 		unsure,
 		name: message.name,
-		...timeFields(message, intent),
+		...timeFields(time, cues, intent),
 		mode: message.mode,
 		topics: message.topics.length ? message.topics : undefined,
 		privacy: message.privacy,

@@ -23,13 +23,18 @@ export function has(name, tokens) {
 	return tokens.some((_, at) => matchAt(tokens, at));
 }
 
-/** How many of the tokens no phrase of these lists covers. */
-export function wordsBeyond(names, tokens) {
-	return scan(names, tokens).reduce((left, { start, end }) => left - (end - start), tokens.length);
+export function opensWith(name, tokens) {
+	return reach(name, tokens, 0) > 0;
+}
+
+/** The tokens that no phrase of these lists covers. */
+export function uncovered(names, tokens) {
+	const hidden = hide(tokens, scan(names, tokens));
+	return tokens.filter((token, at) => hidden[at] === token);
 }
 
 export function consistsOf(names, tokens) {
-	return wordsBeyond(names, tokens) === 0;
+	return uncovered(names, tokens).length === 0;
 }
 
 /** The same tokens with the given spans hidden from later searches, or left with one `form`. */

@@ -217,7 +217,10 @@ export const DAY_MEANINGS = {
 	dayBefore: () => ({ days: [], shift: -1 }),
 	daysMoved(words) {
 		const length = countIn(words) * (has('weekWord', words) ? 7 : 1);
-		return { days: [], shift: has('backwards', words) ? -length : length };
+		return {
+			days: [],
+			shift: has('backwards', words) || words.at(-1).word === 'antes' ? -length : length,
+		};
 	},
 	afterThat: () => ({ days: [], shift: 0, bound: 'boundAfter' }),
 	weekAfter: () => ({ days: [], shift: 7 }),

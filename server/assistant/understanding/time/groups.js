@@ -1,4 +1,4 @@
-import { isAlternative } from './mentions.js';
+import { isAlternative } from './links.js';
 
 function startsGroup(group, one, later) {
 	if (
@@ -37,7 +37,10 @@ export function groupsOf(all) {
 	shareStretch(groups);
 	for (const one of all.filter(({ isAvailability }) => isAvailability)) {
 		for (const group of groups) {
-			const isSettled = group[one.kind].some((other) => other.clock && !other.isAvailability);
+			const isSettled = group[one.kind].some(
+				(other) =>
+					!other.isAvailability && (other.clock || (other.days && !other.every && !other.frame)),
+			);
 			if (!isSettled) group[one.kind].push({ ...one, link: undefined });
 		}
 	}

@@ -55,13 +55,21 @@ export function resolveReferences(mentions, context) {
 		const others = [...earlier, ...mentions.slice(index + 1)];
 		let meaning = {};
 		if (one.shift !== undefined)
-			meaning = shiftedDays(one, one.shift || one.role !== 'wanted' ? earlier : others, context);
+			meaning = shiftedDays(
+				one,
+				one.role === 'wanted' && (!one.shift || one.list === 'daysMoved') ? others : earlier,
+				context,
+			);
 		if (one.direction !== undefined) meaning = shiftedHours(one, earlier, others, context);
 		if (meaning) resolved.push({ ...one, ...meaning });
 	});
-	// In "salgo el viernes, quiero cita antes de ese día" the Friday was only a landmark.
+	// In "salgo el viernes, quiero cita antes de ese día" the Friday was only a landmark, and in
+	// "recorrer una semana la del jueves" the Thursday is the old day.
 	const landmark = resolved.findLastIndex(({ shift, bound }) => shift === 0 && bound);
-	const isLandmark = (one, index) =>
-		index < landmark && one.kind === 'day' && one.role === 'wanted';
-	return resolved.map((one, index) => (isLandmark(one, index) ? { ...one, role: 'past' } : one));
+	const isMovedBy = resolved.some(({ list }) => list === 'daysMoved');
+	return resolved.map((one, index) => {
+		if (one.kind !== 'day' || one.role !== 'wanted' || one.shift !== undefined) return one;
+		if (index < landmark) return { ...one, role: 'past' };
+		return isMovedBy ? { ...one, role: 'old' } : one;
+	});
 }

@@ -1,6 +1,7 @@
-import { find, has, reach } from '../text/phrases.js';
-import { isAlternative } from './mentions.js';
+import { find, has, opensWith } from '../text/phrases.js';
+import { isAlternative } from './links.js';
 import { runsOf } from './runs.js';
+import { EMPHASIS, withSurroundings } from './surroundings.js';
 
 const ROLE_OF_LEAD = {
 	refusing: 'refused',
@@ -14,7 +15,6 @@ const ROLE_OF_TRAIL = { refusing: 'refused', existing: 'old', bygone: 'past' };
 
 export const withRole = (mentions, ...roles) => mentions.filter(({ role }) => roles.includes(role));
 
-const opensWith = (list, tokens) => reach(list, tokens, 0) > 0;
 const isLimit = ({ bound }) => bound && bound !== 'boundUntil';
 const hasKind = (run, kind) => run.mentions.some((one) => one.kind === kind);
 const sharesKind = (run, other) => run.mentions.some(({ kind }) => hasKind(other, kind));
@@ -72,13 +72,13 @@ function splitAtDestination(run, tokens) {
 	const destination = [{ ...mentions[at], link: undefined }, ...mentions.slice(at + 1)];
 	return [
 		{ ...run, mentions: mentions.slice(0, at), role: 'old' },
-		{ ...run, mentions: destination, role: 'wanted', emphasis: 2 },
+		{ ...run, mentions: destination, role: 'wanted', emphasis: EMPHASIS.asked },
 	];
 }
 
 function settleMove(runs, tokens) {
 	const verb = find('moving', tokens).at(-1);
-	const isNew = (run) => run.role === 'wanted' && run.emphasis > 0;
+	const isNew = (run) => run.role === 'wanted' && run.emphasis > EMPHASIS.passing;
 	return runs.flatMap((run, index) => {
 		if (run.role !== 'wanted' && run.role !== 'old') return run;
 		const later = runs.slice(index + 1).filter(isNew);
@@ -97,6 +97,7 @@ function settleMove(runs, tokens) {
 
 /** "El martes, no, perdón, el miércoles": a correction withdraws what it replaces. */
 function withdrawCorrected(mentions, tokens) {
+	if (has('fallingBack', tokens)) return mentions;
 	return mentions.map((one, index) => {
 		const isCorrection = (other, at) =>
 			at > index &&
@@ -130,10 +131,21 @@ function setAsidePassing(runs, { moves, seeksOtherDay }) {
 			...wanted.filter((run) => kinds.some((kind) => hasKind(run, kind))).map(emphasisOf),
 		);
 	const namesOnlyWeekdays = wanted.every(
-		(run) => run.emphasis < 2 || run.mentions.every((one) => one.kind === 'hour' || one.every),
+		(run) =>
+			run.emphasis < EMPHASIS.asked ||
+			run.mentions.every((one) => one.kind === 'hour' || one.every),
 	);
 
+	const hasRefusal = runs.some(({ role }) => role === 'refused');
+
 	function roleIn(run, one) {
+		const explainsRefusal =
+			hasRefusal &&
+			run.role === 'wanted' &&
+			one.range &&
+			!one.bound &&
+			run.emphasis === EMPHASIS.passing;
+		if (explainsRefusal) return 'past';
 		if (
 			run.role !== 'wanted' ||
 			one.isAvailability ||
@@ -142,9 +154,10 @@ function setAsidePassing(runs, { moves, seeksOtherDay }) {
 		)
 			return run.role;
 		const isOutdone = emphasisOf(run) < strongest([one.kind]);
-		if (one.kind === 'hour') return run.emphasis > 0 && !isOutdone ? 'wanted' : 'past';
-		if (seeksOtherDay && run.emphasis === 0) return 'refused';
-		if (moves) return isOutdone || run.emphasis === 0 ? 'old' : 'wanted';
+		if (one.kind === 'hour')
+			return run.emphasis > EMPHASIS.passing && !isOutdone ? 'wanted' : 'past';
+		if (seeksOtherDay && !one.frame && run.emphasis === EMPHASIS.passing) return 'refused';
+		if (moves) return isOutdone || run.emphasis === EMPHASIS.passing ? 'old' : 'wanted';
 		return !isOutdone || (one.frame && namesOnlyWeekdays) ? 'wanted' : 'past';
 	}
 
@@ -154,7 +167,7 @@ function setAsidePassing(runs, { moves, seeksOtherDay }) {
 			role: roleIn(run, one),
 			run: run.start,
 			isRequested:
-				run.emphasis === 2 &&
+				run.emphasis === EMPHASIS.asked &&
 				(run.lead?.list === 'wanting' || run.lead?.list === 'turning' || runs.length > 1),
 		})),
 	);
@@ -181,9 +194,11 @@ function promoteNewHour(mentions) {
  */
 export function assignRoles(mentions, tokens, { moves, isChoosing }) {
 	const runs = [];
-	runsOf(mentions, tokens, { isChoosing }).forEach((run, index, all) => {
-		runs.push({ ...run, ...roleOf(run, runs.at(-1), all[index + 1]) });
-	});
+	withSurroundings(runsOf(mentions, tokens), tokens, { moves, isChoosing }).forEach(
+		(run, index, all) => {
+			runs.push({ ...run, ...roleOf(run, runs.at(-1), all[index + 1]) });
+		},
+	);
 	const isMove = moves || runs.some(({ role }) => role === 'old');
 	const settled = isMove ? settleMove(runs, tokens) : runs;
 	const standing = withdrawCorrected(
