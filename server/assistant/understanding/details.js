@@ -47,11 +47,11 @@ export function readTopics(tokens) {
 }
 
 /** What the patient's wording says about the course of the conversation. */
-export function readManner(tokens, cues) {
+export function readManner(tokens, cues, { wanted }) {
 	const waits = has('waiting', tokens);
 	return {
 		waits,
-		keeps: cues.holds || (!waits && has('leaving', tokens)),
+		keeps: cues.holds || (!waits && !wanted.length && has('leaving', tokens)),
 		hedged: has('hedging', tokens),
 		anyChoice: has('anySlot', tokens),
 		another: !cues.moves && !cues.cancels && has('newAppointment', tokens),

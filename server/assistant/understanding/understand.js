@@ -33,23 +33,24 @@ export function understand({ text, now, expecting, offered }) {
 	const slots = (expecting === 'slot' && offered) || [];
 	const cues = readCues(tokens);
 	const timeAs = (moves) => readTime(tokens, { now, offered: slots, moves });
+	const stated = timeAs(cues.moves);
 	const message = {
 		tokens,
 		expecting,
 		cues,
 		name: named?.name,
-		time: timeAs(cues.moves),
+		time: stated,
 		privacy: readPrivacy(tokens, expecting),
 		topics: readTopics(tokens),
 		mode: readMode(tokens),
-		manner: readManner(tokens, cues),
+		manner: readManner(tokens, cues, stated),
 	};
 	const health = readHealth(tokens);
 	const isHinted = health === 'hint';
 	const ruled = health && !isHinted ? { intent: health } : { ...readIntent(message), isHinted };
 	const { intent, choice, chosenBy, unsure } = withSecondOpinion(ruled, message);
 	// A move that no verb announced still has an old time and a new one.
-	const time = intent === 'reschedule' && !cues.moves ? timeAs(true) : message.time;
+	const time = intent === 'reschedule' && !cues.moves ? timeAs(true) : stated;
 	return withoutEmpty({
 		intent,
 		choice,

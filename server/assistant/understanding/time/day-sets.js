@@ -66,6 +66,8 @@ export function daysOf(mentions, today, { everyWeek = false } = {}) {
 
 	const frame = narrowed(stretches, 'frame').filter((day) => day >= today);
 	const dated = points.filter((one) => !one.every).flatMap((one) => one.days);
+	// "Los martes y jueves" says "los" once.
+	const isHabit = points.some((one) => one.weekday !== undefined && one.days === one.every);
 	const isList = points.some(isAlternative);
 	const namesWeekday = points.some((one) => one.weekday !== undefined);
 	return points.flatMap((one) => {
@@ -79,6 +81,6 @@ export function daysOf(mentions, today, { everyWeek = false } = {}) {
 		const weekdays = new Set(one.every.map(weekdayOf));
 		const inside = frame.filter((day) => weekdays.has(weekdayOf(day)));
 		if (inside.length) return inside;
-		return everyWeek ? one.every : one.days;
+		return everyWeek || isHabit ? one.every : one.days;
 	});
 }

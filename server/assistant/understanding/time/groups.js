@@ -1,6 +1,8 @@
 import { isAlternative } from './links.js';
 
 function startsGroup(group, one, later) {
+	// "Después de las 5 o los sábados" offers hours or days, not both at once.
+	if (one.followsOr && group.leadsWith !== one.kind && !group[one.kind].length) return true;
 	if (
 		one.link === 'orElse' &&
 		one.kind === 'day' &&

@@ -63,6 +63,8 @@ export const HOUR_MEANINGS = {
 		return { range: rangeOf({ clock: { hour: first, minute: 0 } }, reading(last, minute, words)) };
 	},
 	earlyMorning: part(6, 10.5, 'am'),
+	notEarly: part(10, 24),
+	notLate: part(0, 17.5),
 	midMorning: part(9.5, 12, 'am'),
 	morning: part(6, 12, 'am'),
 	midday: () => ({ range: [NOON, 14 * HOUR], edge: NOON, half: 'pm' }),

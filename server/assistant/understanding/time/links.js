@@ -75,7 +75,8 @@ export function linkMentions(found, tokens) {
 			...mention,
 			...(leadingBound(mention, previous?.end ?? 0, tokens) ?? trailingBound(mention, tokens)),
 		};
-		mentions.push({ ...one, link: previous && linkBetween(previous, one, tokens) });
+		const link = previous && linkBetween(previous, one, tokens);
+		mentions.push({ ...one, link, followsOr: link === 'or' && tokens[previous.end].word === 'o' });
 	}
 	return mentions;
 }

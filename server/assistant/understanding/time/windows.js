@@ -59,8 +59,16 @@ export function wantedWindows(mentions, { today, time }) {
 		: daysAhead(today).map((day) => [day * MINUTES_PER_DAY, (day + 1) * MINUTES_PER_DAY]);
 	const allowed = subtract(asked, refused);
 	const fresh = subtract(allowed, spansOf(withRole(mentions, 'old'), today));
+	// "Del martes al martes" can only mean the Tuesday after.
+	const isSameWeekday =
+		wanted.length === 1 &&
+		wanted[0].weekday !== undefined &&
+		!mentions.some(({ kind }) => kind === 'hour');
+	const aWeekLater = isSameWeekday
+		? asked.map((span) => span.map((minute) => minute + 7 * MINUTES_PER_DAY))
+		: [];
 	// What was asked for outright stands, even where a refusal seems to cover all of it.
-	const spans = [fresh, allowed].find((left) => left.length) ?? asked;
+	const spans = [fresh, aWeekLater, allowed].find((left) => left.length) ?? asked;
 	return windowsOf(spans, today * MINUTES_PER_DAY + time);
 }
 
