@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 
 function openSubject({ kind, appointmentId, conversationId }) {
 	if (kind === 'calendar_expired') router.navigate('/settings/calendar', { withAnchor: true });
-	else if (appointmentId) router.push(`/appointments/${appointmentId}`);
+	else if (appointmentId) router.push(`/visits/${appointmentId}`);
 	else if (conversationId) router.push(`/conversations/${conversationId}`);
 }
 

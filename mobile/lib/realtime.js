@@ -46,7 +46,7 @@ export function followServer(token) {
 		// Long polling would need every request of a phone to reach the same server process.
 		transports: ['websocket'],
 		reconnectionDelay: 1000,
-		reconnectionDelayMax: 30_000,
+		reconnectionDelayMax: 10_000,
 	});
 	for (const [event, handler] of Object.entries(HANDLERS)) socket.on(event, handler);
 	return () => void socket.off().disconnect();

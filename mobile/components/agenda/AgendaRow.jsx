@@ -25,13 +25,16 @@ const Visit = ({ row: { appointment }, timezone }) => (
 );
 
 const NoAppointments = () => (
-	<EmptyState
-		icon="calendar-outline"
-		title="Sin citas"
-		message="Comparte tu link y tus pacientes agendarán por WhatsApp."
-	>
-		<ShareLinkButton />
-	</EmptyState>
+	// Drawn closer to the day's heading, so that its button fits on a small phone.
+	<View className="-mt-8">
+		<EmptyState
+			icon="calendar-outline"
+			title="Sin citas"
+			message="Comparte tu link y tus pacientes agendarán por WhatsApp."
+		>
+			<ShareLinkButton />
+		</EmptyState>
+	</View>
 );
 
 const KINDS = { day: DayHeading, busy: BusyTime, appointment: Visit, empty: NoAppointments };

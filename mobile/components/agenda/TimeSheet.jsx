@@ -27,7 +27,7 @@ function FreeTimes({ slots, start, timezone, onPick }) {
 					label={clockTime(slot.start, timezone)}
 					selected={slot.start === start}
 					onPress={() => onPick(slot.start)}
-					className="min-w-[23%]"
+					className="min-w-[22.5%]"
 				/>
 			))}
 		</View>

@@ -13,7 +13,7 @@ const MODE_ICONS = { in_person: 'location-outline', online: 'videocam-outline' }
 export function VisitCard({ appointment: { id, start, end, mode, status }, title, timezone }) {
 	const struck = status === 'cancelled' && 'text-muted line-through';
 	return (
-		<Card className="flex-row py-3" onPress={() => router.push(`/appointments/${id}`)}>
+		<Card className="flex-row py-3" onPress={() => router.push(`/visits/${id}`)}>
 			<View className="min-w-12 gap-1">
 				<Text variant="headline" className={struck}>
 					{clockTime(start, timezone)}

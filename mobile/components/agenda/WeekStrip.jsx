@@ -66,7 +66,7 @@ export function WeekStrip({ day, today, counts, wholeWeek, onChange, onDayPress,
 		/>
 	);
 	return (
-		<View className="gap-1 border-b border-raised">
+		<View className="gap-1.5 border-b border-raised pt-1">
 			<View className="flex-row items-center justify-between gap-1 pl-1 pr-4">
 				<View className="shrink flex-row items-center">
 					{arrow('chevron-back', 'Semana anterior', -7)}

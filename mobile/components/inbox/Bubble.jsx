@@ -10,6 +10,7 @@ import { refreshConversation } from '@/lib/refresh';
 import { capitalized } from '@/lib/words';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
+import { boldParts } from './boldParts';
 import { SENDERS } from './senders';
 
 const LOOKS = {
@@ -64,7 +65,17 @@ export const Bubble = memo(function Bubble({ message, opensDay, today, timezone 
 				</Text>
 			)}
 			<View className={classes('max-w-[85%] rounded-2xl px-3 py-2', box)}>
-				<Text selectable>{text}</Text>
+				<Text selectable>
+					{boldParts(text).map((part, index) =>
+						index % 2 === 0 ? (
+							part
+						) : (
+							<Text key={index} className="font-semibold">
+								{part}
+							</Text>
+						),
+					)}
+				</Text>
 			</View>
 			<Text variant="caption" className={failed && 'text-danger'}>
 				{facts.filter(Boolean).join(' · ')}

@@ -6,6 +6,7 @@ import { dayOf, formatDay, nearDayName } from '@/lib/days';
 import { patientLabel } from '@/lib/patientLabels';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
+import { boldParts } from './boldParts';
 import { ConversationChips } from './ConversationChips';
 import { SENDERS } from './senders';
 
@@ -17,7 +18,7 @@ function whenLabel(instant, today, timezone) {
 }
 
 function preview({ sender, text }) {
-	const line = text.replace(/\s+/g, ' ');
+	const line = boldParts(text).join('').replace(/\s+/g, ' ');
 	return sender === 'patient' ? line : `${SENDERS[sender]}: ${line}`;
 }
 

@@ -61,7 +61,7 @@ export function ReplyBox({ conversation, onSent }) {
 	return (
 		<View className="gap-2 border-t border-raised bg-background py-2 pl-4 pr-2">
 			<View className="gap-2 pr-2">
-				<FailureNotice title="No se envió" error={sending.error} />
+				<FailureNotice title="No se confirmó el envío" error={sending.error} />
 				<FieldError message={text.trim() && checked.error?.issues[0].message} />
 				<Text variant="caption">{note}</Text>
 			</View>

@@ -20,7 +20,7 @@ const inRange =
 		);
 
 const openDetail = (changes, answers) =>
-	openApp('/appointments/a1', {
+	openApp('/visits/a1', {
 		answers: {
 			'GET /appointments/a1': appointment({ reminders: [], ...changes }),
 			'GET /slots': list([{ start: '2027-01-08T16:00:00-06:00' }]),

@@ -80,7 +80,7 @@ test('a reply that timed out stays in the box, and goes again under the same id'
 	server.answers[SEND] = failing(timeout());
 	await fill('Mensaje', 'Te llamo en un momento');
 	await press('Enviar');
-	await screen.findByText('No se envió');
+	await screen.findByText('No se confirmó el envío');
 	expect(screen.getByLabelText('Mensaje')).toHaveDisplayValue('Te llamo en un momento');
 	server.answers[SEND] = message();
 	await press('Enviar');
@@ -115,6 +115,12 @@ test.each([
 	expect(screen.getByLabelText('Mensaje').props.readOnly).toBe(!writable);
 });
 
+test("WhatsApp's bold marks become bold, and other asterisks stay", async () => {
+	await openThread({}, [message({ text: '*Psic. Ana*\n2*3*4 y * suelto *' })]);
+	expect(screen.getByText('Psic. Ana')).toBeOnTheScreen();
+	expect(screen.getByText('Psic. Ana 2*3*4 y * suelto *')).toBeOnTheScreen();
+});
+
 test('a refused resend says why', async () => {
 	const server = await openThread({}, [message({ sender: 'assistant', deliveryStatus: 'failed' })]);
 	const outdated = refusal(409, { code: 'outdated', message: 'La cita ya pasó.' });
@@ -125,7 +131,7 @@ test('a refused resend says why', async () => {
 
 test.each([
 	[{ kind: 'handoff', conversationId: 'c1' }, '/conversations/c1'],
-	[{ kind: 'moved', appointmentId: 'a1' }, '/appointments/a1'],
+	[{ kind: 'moved', appointmentId: 'a1' }, '/visits/a1'],
 	[{ kind: 'calendar_expired' }, '/settings/calendar'],
 ])('a tap on the push %j opens its subject', async (data, pathname) => {
 	const tap = { notification: { request: { content: { data } } } };

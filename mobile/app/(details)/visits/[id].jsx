@@ -1,3 +1,4 @@
+// Not "appointments": the router would take its first letters for the base path, "/app".
 import { useLocalSearchParams } from 'expo-router';
 import { AppointmentDetail } from '@/components/agenda/AppointmentDetail';
 
