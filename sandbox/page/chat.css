@@ -5,6 +5,9 @@
 	flex-direction: column;
 	grid-row: span 2;
 	gap: 12px;
+	position: sticky;
+	top: 16px;
+	height: max(536px, 100dvh - 102px);
 }
 .phone {
 	position: relative;
@@ -208,13 +211,15 @@
 }
 @media (width < 1080px) {
 	.patient {
+		position: static;
 		grid-row: auto;
+		height: auto;
 		width: min(100%, 480px);
 		margin: 0 auto;
 	}
 	.phone {
 		flex: none;
-		height: 76dvh;
+		height: calc(100dvh - 250px);
 		min-height: 420px;
 		border: 1px solid var(--line);
 		border-radius: 14px;

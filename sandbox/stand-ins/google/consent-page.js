@@ -3,7 +3,7 @@ import { includesCalendar } from './oauth.js';
 
 const STYLE = `
 * { box-sizing: border-box }
-body { margin: 0; padding: 16px; background: #f0f4f9; color: #1f1f1f; font: 16px/1.45 system-ui, sans-serif }
+body { margin: 0; padding: 16px; background: #f0f4f9; color: #1f1f1f; font: 16px/1.45 Roboto, -apple-system, Inter, system-ui, sans-serif }
 main { max-width: 440px; margin: 4vh auto; padding: 28px 24px; border-radius: 24px; background: #fff }
 h1 { margin: 20px 0 8px; font-size: 26px; font-weight: 500; line-height: 1.2 }
 .notice { margin: 0; padding: 10px 14px; border-radius: 10px; background: #fef3c7; color: #5c3d00; font-size: 14px }
@@ -30,6 +30,7 @@ export function consentPage({ scope, login_hint: account = '' }) {
 			<head>
 				<meta charset="utf-8" />
 				<meta name="viewport" content="width=device-width, initial-scale=1" />
+				<link rel="icon" href="data:," />
 				<title>Simulación de Google</title>
 				!${`<style>${STYLE}</style>`}
 			</head>

@@ -11,7 +11,7 @@ export class GoogleError extends Error {
 	name = 'GoogleError';
 
 	constructor(kind, reason, status = null) {
-		super(`Google: ${kind} (${[status, reason].filter(Boolean).join(' ')})`);
+		super(['Google', kind, status, reason].filter(Boolean).join(': '));
 		Object.assign(this, { kind, reason, status });
 	}
 }

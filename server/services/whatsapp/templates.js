@@ -64,6 +64,12 @@ export const TEMPLATES = {
 		buttons: ['Ver mensaje'],
 		ttlHours: 12,
 	}),
+	emergency: utilityTemplate({
+		name: 'lineas_de_emergencia',
+		body: 'Recibimos tu mensaje para {{practice}}. Si tu vida o la de alguien más está en peligro, llama ahora al 911. Si estás en crisis emocional o piensas en hacerte daño, llama a la Línea de la Vida: 800 911 2000 (gratuita, las 24 horas).',
+		buttons: ['Hablar con alguien'],
+		ttlHours: 12,
+	}),
 };
 
 function cleanValue(parameter, values) {
