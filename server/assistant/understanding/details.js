@@ -20,12 +20,13 @@ export function readKeyword(tokens) {
 	return tokens.length === 1 && !tokens[0].clause.asks ? KEYWORDS.get(tokens[0].typed) : undefined;
 }
 
+/** A wish for no more messages wins `privacy`, so a data request beside it is also given apart. */
 export function readPrivacy(tokens, expecting) {
 	const meant = without('notPrivacy', tokens);
-	if (readKeyword(tokens) === 'stop') return 'opt_out';
-	if (has('optingOut', meant)) return 'opt_out';
+	const optsOut = readKeyword(tokens) === 'stop' || has('optingOut', meant);
 	const asked = expecting === 'consent' ? without('withholdingData', meant) : meant;
-	return has('dataRights', asked) || consistsOf(['myData'], tokens) ? 'data_rights' : undefined;
+	const asksForData = has('dataRights', asked) || consistsOf(['myData'], tokens);
+	return { privacy: optsOut ? 'opt_out' : asksForData && 'data_rights', asksForData };
 }
 
 export function readMode(tokens) {
@@ -48,11 +49,11 @@ export function readTopics(tokens) {
 
 /** What the patient's wording says about the course of the conversation. */
 export function readManner(tokens, cues, { wanted }) {
-	const waits = has('waiting', tokens);
+	const waits = has('waiting', tokens) && !has('deciding', tokens);
 	return {
 		waits,
 		keeps: cues.holds || (!waits && !wanted.length && has('leaving', tokens)),
-		hedged: has('hedging', tokens),
+		hedged: has('hedging', tokens) && !has('deciding', tokens),
 		anyChoice: has('anySlot', tokens),
 		another: !cues.moves && !cues.cancels && has('newAppointment', tokens),
 		corrects: has('takingBack', tokens),

@@ -1,7 +1,7 @@
 import { readYesNo } from './answers.js';
 import { readChoice } from './choice.js';
 import { schedulingIntent } from './scheduling.js';
-import { consistsOf, find, has, without } from './text/phrases.js';
+import { consistsOf, find, has, hide, without } from './text/phrases.js';
 
 const LONGEST_BARE_MODE = 7;
 
@@ -82,6 +82,12 @@ function unprompted(message) {
 		return { intent: 'book', isCertain: true };
 	if (has('leaving', tokens) && !time.wanted.length) return { intent: 'thanks', isWeak: true };
 	if (has('perhapsNeedingPerson', tokens)) return { intent: 'human', isWeak: true };
+	const isBareTime = consistsOf(
+		['besideWish', 'timeFiller', 'courtesy'],
+		hide(tokens, time.wanted, '<time>'),
+	);
+	if (time.wanted.some(({ direction }) => !direction) && isBareTime)
+		return { intent: 'book', isCertain: true };
 	const guess = time.mentions.length || time.references.length || mode ? 'book' : smallTalk(tokens);
 	return { intent: guess ?? 'other', isWeak: true };
 }
@@ -91,7 +97,7 @@ export function readIntent(message) {
 	const { tokens, privacy, expecting } = message;
 	if (privacy) return { intent: privacy };
 	if (has('complaining', without('notComplaining', tokens))) return { intent: 'complaint' };
-	if (has('offTopic', tokens)) return { intent: 'other' };
+	if (has('offTopic', tokens) && !has('visit', tokens)) return { intent: 'other' };
 	if (has('askingForPerson', tokens)) return { intent: 'human', isCertain: true };
 	if (has('needingPerson', without('notNeedingPerson', tokens))) return { intent: 'human' };
 	return ANSWER_TO.get(expecting)?.(message) || unprompted(message);

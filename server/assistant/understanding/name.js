@@ -37,7 +37,7 @@ function isInitial(tokens, at) {
 function canContinue(tokens, at, { isSure }) {
 	const token = tokens[at];
 	if (isParticle(token) || isListedName(token) || isInitial(tokens, at)) return true;
-	if (reach('neverInName', tokens, at) > at) return false;
+	if (['neverInName', 'emergency'].some((list) => reach(list, tokens, at) > at)) return false;
 	return looksLikeName(token) || isCapitalised(token) || (isSure && !has('clinical', [token]));
 }
 

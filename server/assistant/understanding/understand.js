@@ -40,7 +40,7 @@ export function understand({ text, now, expecting, offered }) {
 		cues,
 		name: named?.name,
 		time: stated,
-		privacy: readPrivacy(tokens, expecting),
+		...readPrivacy(tokens, expecting),
 		topics: readTopics(tokens),
 		mode: readMode(tokens),
 		manner: readManner(tokens, cues, stated),
@@ -49,8 +49,9 @@ export function understand({ text, now, expecting, offered }) {
 	const isHinted = health === 'hint';
 	const ruled = health && !isHinted ? { intent: health } : { ...readIntent(message), isHinted };
 	const { intent, choice, chosenBy, unsure } = withSecondOpinion(ruled, message);
+	const namesRange = stated.wanted.some(({ link }) => link === 'range');
 	// A move that no verb announced still has an old time and a new one.
-	const time = intent === 'reschedule' && !cues.moves ? timeAs(true) : stated;
+	const time = intent === 'reschedule' && !cues.moves && !namesRange ? timeAs(true) : stated;
 	return withoutEmpty({
 		intent,
 		choice,
@@ -61,6 +62,7 @@ export function understand({ text, now, expecting, offered }) {
 		mode: message.mode,
 		topics: message.topics.length ? message.topics : undefined,
 		privacy: message.privacy,
+		asksForData: message.asksForData,
 		keyword: readKeyword(everyToken),
 		...message.manner,
 	});

@@ -238,6 +238,11 @@ describe('details beside the intent', () => {
 		assert.deepEqual({ intent, privacy }, { intent: 'emergency', privacy: 'opt_out' });
 	});
 
+	it('keeps a data request beside a wish for no more messages', () => {
+		const { privacy, asksForData } = read('ya no me manden mensajes y borren mis datos');
+		assert.deepEqual({ privacy, asksForData }, { privacy: 'opt_out', asksForData: true });
+	});
+
 	it('keeps a time wish beside a consent or a symptom', () => {
 		assert.ok(covers(read('sí, para el martes', 'consent').windows, '2027-01-12T10:00'));
 		assert.ok(covers(read('tiene lugar hoy? amaneció con ronchas').windows, '2027-01-11T16:00'));

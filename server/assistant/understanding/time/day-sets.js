@@ -66,8 +66,11 @@ export function daysOf(mentions, today, { everyWeek = false } = {}) {
 
 	const frame = narrowed(stretches, 'frame').filter((day) => day >= today);
 	const dated = points.filter((one) => !one.every).flatMap((one) => one.days);
-	// "Los martes y jueves" says "los" once.
-	const isHabit = points.some((one) => one.weekday !== undefined && one.days === one.every);
+	// "Los martes y jueves" says "los" once, and "martes y jueves" is a habit without it.
+	const weekdaysNamed = points.filter(({ weekday }) => weekday !== undefined);
+	const isHabit =
+		weekdaysNamed.length > 2 ||
+		weekdaysNamed.some((one) => one.days === one.every || (one.link === 'or' && !one.followsOr));
 	const isList = points.some(isAlternative);
 	const namesWeekday = points.some((one) => one.weekday !== undefined);
 	return points.flatMap((one) => {

@@ -24,7 +24,7 @@ function leadingBound(one, floor, tokens) {
 		const isLimit =
 			one.kind === 'day'
 				? has('returning', tokens.slice(start, one.start))
-				: one.list !== 'bareHourRange';
+				: Boolean(one.clock || one.edge);
 		return isLimit ? { start, bound: AVAILABILITY[list], isAvailability: true } : undefined;
 	}
 }

@@ -52,3 +52,7 @@ export function runsOf(mentions, tokens) {
 	}
 	return runs.map((run) => ({ mentions: run, start: run[0].start, end: run.at(-1).end }));
 }
+
+export const hasKind = (run, kind) => run.mentions.some((one) => one.kind === kind);
+
+export const sharesKind = (run, other) => run.mentions.some(({ kind }) => hasKind(other, kind));
