@@ -110,7 +110,8 @@ test('a dropped socket reconnects by itself and reads what it missed', async () 
 	let attempts = 0;
 	await page.routeWebSocket(/socket\.io/, (socket) => {
 		attempts++;
-		return refusing ? socket.close() : socket.connectToServer();
+		socket.connectToServer();
+		if (refusing) socket.onMessage(() => socket.close());
 	});
 	await page.reload();
 	await see(page, 'Sin conversaciones');

@@ -9,7 +9,7 @@ import { launchBrowser, newPhone } from './browser.js';
 const ROOT = path.join(import.meta.dirname, '../..');
 
 /** WEB_DIR names a build to use as it is. Otherwise mobile/dist is brought up to date. */
-async function webBuild() {
+export async function webBuild() {
 	if (process.env.WEB_DIR) return process.env.WEB_DIR;
 	await promisify(execFile)(process.execPath, [path.join(ROOT, 'scripts/build-web.js')]);
 	return path.join(ROOT, 'mobile/dist');

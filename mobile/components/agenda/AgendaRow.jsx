@@ -25,16 +25,13 @@ const Visit = ({ row: { appointment }, timezone }) => (
 );
 
 const NoAppointments = () => (
-	// Drawn closer to the day's heading, so that its button fits on a small phone.
-	<View className="-mt-8">
-		<EmptyState
-			icon="calendar-outline"
-			title="Sin citas"
-			message="Comparte tu link y tus pacientes agendarán por WhatsApp."
-		>
-			<ShareLinkButton />
-		</EmptyState>
-	</View>
+	<EmptyState
+		icon="calendar-outline"
+		title="Sin citas"
+		message="Comparte tu link y tus pacientes agendarán por WhatsApp."
+	>
+		<ShareLinkButton />
+	</EmptyState>
 );
 
 const KINDS = { day: DayHeading, busy: BusyTime, appointment: Visit, empty: NoAppointments };
