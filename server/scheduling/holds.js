@@ -84,12 +84,7 @@ export async function releaseStaleHolds(core, professionalId) {
 	for (const hold of stale) await core.transact((tx) => releaseHold(tx, hold));
 }
 
-/**
- * Checks `request.start` against a fresh read of the calendar, holds it and writes its event.
- * Resolves `{ hold }`, or `{ problem }` when the time cannot be had; throws when Google fails.
- * A request repeated with the same `requestKey` picks up where the first stopped.
- */
-export async function secureTime(core, practice, request) {
+async function holdAndWrite(core, practice, request) {
 	const range = daysAround(practice, { from: request.start, to: request.start });
 	const events = await readCalendar(core, practice, range);
 	const { hold, problem } = await core.transact((tx) =>
@@ -98,13 +93,24 @@ export async function secureTime(core, practice, request) {
 	if (hold?.status !== 'held') return { hold, problem };
 
 	const event = eventFor(practice, hold, request.patient.name);
+	await withCalendar(core, practice, (calendar) =>
+		hold.movesId ? calendar.writeEvent(event) : calendar.createEvent(event),
+	);
+	return { hold };
+}
+
+/**
+ * Checks `request.start` against a fresh read of the calendar, holds it and writes its event.
+ * Resolves `{ hold }`, or `{ problem }` when the time cannot be had; throws when Google fails.
+ * A request repeated with the same `requestKey` picks up where the first stopped.
+ */
+export async function secureTime(core, practice, request) {
 	try {
-		await withCalendar(core, practice, (calendar) =>
-			hold.movesId ? calendar.writeEvent(event) : calendar.createEvent(event),
-		);
+		return await holdAndWrite(core, practice, request);
 	} catch (error) {
-		await core.transact((tx) => releaseHold(tx, hold));
+		// Even when it was the read that failed, an earlier try may have left a hold.
+		const hold = await findByRequest(core.db, { ...request, professionalId: practice.id });
+		if (hold) await core.transact((tx) => releaseHold(tx, hold));
 		throw error;
 	}
-	return { hold };
 }

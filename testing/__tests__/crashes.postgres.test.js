@@ -70,29 +70,33 @@ test('two processes that start together on an empty database migrate it once', a
 
 // They share one crash, since the queue takes some seconds to notice each.
 test('work cut short by kill -9 is finished once by the next process', async (t) => {
-	const [created, moved, unwritten, overtaken, answered] = await Promise.all(
-		[false, true, false, false, false].map((moving) => atTheSlots({ moving })),
+	const [created, moved, unwritten, overtaken, answered, refused] = await Promise.all(
+		[false, true, false, false, false, true].map((moving) => atTheSlots({ moving })),
 	);
 	const hang = ({ practice }, match, mode) =>
 		google.failNext({ match, mode, account: practice.account });
 	hang(created, 'events.insert', 'drop');
 	hang(moved, 'events.patch', 'drop');
+	hang(refused, 'events.patch', 'drop');
 	hang(unwritten, 'events.insert', 'stall');
 	hang(overtaken, 'events.insert', 'stall');
 	whatsapp.failNext({ match: 'send', mode: 'drop', recipient: answered.patient.from });
 	const inserts = google.calls['events.insert'];
 
-	await Promise.all([created, moved, unwritten, overtaken, answered].map(({ tap }) => tap()));
+	await Promise.all(
+		[created, moved, unwritten, overtaken, answered, refused].map(({ tap }) => tap()),
+	);
 	await until('each call to hang', () => {
-		const areWritten = hasEventAt(created) && hasEventAt(moved) && answered.replies().length > 0;
+		const areWritten = [created, moved, refused].every(hasEventAt) && answered.replies().length > 0;
 		return areWritten && google.calls['events.insert'] === inserts + 4;
 	});
-	await crashAndRestart(() =>
+	await crashAndRestart(() => {
+		google.failNext({ match: 'events.list', account: refused.practice.account, count: 2 });
 		google.insertEvent(overtaken.practice.account, {
 			start: { dateTime: new Date(overtaken.start).toISOString() },
 			end: { dateTime: new Date(overtaken.start + HOUR).toISOString() },
-		}),
-	);
+		});
+	});
 
 	await t.test('after the event was created', () => assertBookedOnce(created, /agendada/));
 	await t.test('after the event was moved', () => assertBookedOnce(moved, /cambió de horario/));
@@ -101,6 +105,10 @@ test('work cut short by kill -9 is finished once by the next process', async (t)
 	await t.test('unless the professional took the time meanwhile', async () => {
 		assert.deepEqual(await overtaken.practice.appointments(), []);
 		assert.match(overtaken.replies()[0].text, /ya no está disponible/);
+	});
+	await t.test('or undone at once, if Google fails the retry', async () => {
+		assert.match(refused.replies()[0].text, /no puedo consultar la agenda/);
+		assert.equal(hasEventAt(refused), false);
 	});
 	await cluster.skipWaits();
 	assert.deepEqual(await audit(cluster), []);
