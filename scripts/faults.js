@@ -12,5 +12,8 @@ const { seed, size } = program
 	.opts();
 
 const postgres = await startPostgres();
+process.on('exit', postgres.stop);
+for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit(1));
+
 const run = { seed, ...SIZES[size], postgresUrl: postgres.url, breakDatabase: postgres.restart };
-await printReport(() => runFaults(run)).finally(postgres.stop);
+await printReport(() => runFaults(run));
