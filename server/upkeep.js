@@ -12,7 +12,7 @@ async function purge(tx) {
 	const { rows: unconsented } = await sql`
 		delete from patients p using conversations c
 		where c.patient_id = p.id and p.consent_at is null
-			and p.created_at < ${before(WITHOUT_CONSENT)} and c.last_message_at < ${before(WITHOUT_CONSENT)}
+			and p.created_at < ${before(WITHOUT_CONSENT)} and c.last_message_at < ${before(DAY)}
 		returning p.id as patient_id, c.id as conversation_id, p.professional_id, p.person_id
 	`.execute(tx.db);
 	for (const { professionalId, personId, ...ids } of unconsented)

@@ -3,6 +3,7 @@ import { raiseAlert } from '#server/alerts/raise';
 import { openHandoff, setFlag } from '#server/conversations/attention';
 import { recordMessage } from '#server/conversations/messages';
 import { postMessage } from '#server/outbox/post';
+import { losesOptions } from '#server/outbox/window';
 import { PATIENT_NOTICE_VERSION } from '#server/pages/patient-notice';
 import { nameColumns } from '#server/patients/names';
 import { fit } from '#server/services/whatsapp/fit';
@@ -54,11 +55,14 @@ async function savePatient(tx, s, thread, { consent, patient: { name, ...switche
 	await tx.db.updateTable('patients').set(changes).where('id', '=', thread.patientId).execute();
 }
 
-function replyContent(practice, { lead, reply: { fixed, ...reply } }, hasOtherPractices) {
+/** One message, unless what leads it would make it too long to keep its buttons. */
+function replyContents(practice, { lead, reply: { fixed, ...reply } }, hasOtherPractices) {
 	// The fixed notices stand alone, as long as there is no doubt whose they are.
-	if (fixed && !hasOtherPractices) return reply;
-	const text = [lead, reply.text].filter(Boolean).join('\n\n');
-	return { ...reply, text: text.includes(practice.displayName) ? text : signed(practice, text) };
+	if (fixed && !hasOtherPractices) return [reply];
+	const named = (text) => (text.includes(practice.displayName) ? text : signed(practice, text));
+	const whole = { ...reply, text: named([lead, reply.text].filter(Boolean).join('\n\n')) };
+	if (!lead || !losesOptions(whole)) return [whole];
+	return [{ text: named(lead) }, { ...reply, text: named(reply.text) }];
 }
 
 /** Writes down a finished decision. */
@@ -76,8 +80,8 @@ export async function commitDecision(tx, s, thread, decision, { hasOtherPractice
 	if (decision.flag !== undefined) await setFlag(tx, thread, decision.flag);
 	if (decision.handoff) await openHandoff(tx, thread, decision.handoff);
 	if (decision.alert) await raiseAlert(tx, s.practice.id, decision.alert, { conversationId });
-	if (decision.reply) {
-		const content = replyContent(s.practice, decision, hasOtherPractices);
-		await postMessage(tx, thread, { purpose: 'reply', content });
+	if (!decision.reply) return;
+	for (const content of replyContents(s.practice, decision, hasOtherPractices)) {
+		await postMessage(tx, thread, { purpose: 'reply', content, ...decision.posting });
 	}
 }

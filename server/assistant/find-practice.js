@@ -44,15 +44,20 @@ export async function findPractice(db, message, threads, now) {
 	if (quoted) return inThread(quoted);
 	if (known.length > 0) {
 		const practice = coded.find(({ linkCode }) => linkCode === known[0]);
-		return { ...found, practice, answersWhich: message.othersAwait && tap?.action === 'practice' };
+		return {
+			...found,
+			practice,
+			answersWhich: message.whichAskedAt > 0 && tap?.action === 'practice',
+		};
 	}
 	// A button of a practice that is gone is for no other.
 	if (tap || threads.length === 0) return found;
 	if (threads.length === 1) return inThread(threads[0]);
 
 	const { keyword, intent } = readWithoutContext(message.text, now);
-	const named =
-		message.othersAwait && intent !== 'emergency' && threadAnswered(threads, message.text);
+	// Once a practice has written, a bare "2" answers that practice, not our question.
+	const isAnswer = threads.every(({ practiceWroteAt }) => practiceWroteAt < message.whichAskedAt);
+	const named = isAnswer && intent !== 'emergency' && threadAnswered(threads, message.text);
 	if (named) return inThread(named, { answersWhich: true });
 	const continued = threadContinued(threads, { keyword, now });
 	const mentioned = threadMentioned(threads, message.text) ?? continued;

@@ -31,11 +31,12 @@ export function threadContinued(threads, { keyword, now }) {
 	if (['confirm', 'cancel'].includes(keyword) && reminding.length > 0) {
 		return reminding.length === 1 ? reminding[0] : null;
 	}
-	const lastToWrite = latestBy(threads, 'practiceWroteAt');
-	if (['stop', 'start'].includes(keyword)) return lastToWrite;
+	if (['stop', 'start'].includes(keyword)) return latestBy(threads, 'practiceWroteAt');
 
 	const recent = latestBy(threads, 'patientWroteAt');
-	const isOvertaken = lastToWrite !== recent && lastToWrite.practiceWroteAt > recent.patientWroteAt;
+	const isOvertaken = threads.some(
+		(other) => other !== recent && other.practiceWroteAt >= recent.patientWroteAt,
+	);
 	return now - recent.patientWroteAt < EXCHANGE_LASTS && !isOvertaken ? recent : null;
 }
 

@@ -1,9 +1,12 @@
 import { reasonNotLive } from '#server/accounts/practice';
+import { later, MINUTE } from '#server/clock';
 import { mayReplyAutomatically } from '#server/outbox/pace';
 import { patientNoticeUrl } from '#server/pages/patient-notice';
 import { expectedBy, openQuestion } from './dialogue/state.js';
 import { read } from './reading.js';
 
+// WhatsApp stamps a message by its own clock, and may deliver it much later.
+const CLOCK_SLACK = MINUTE;
 const SAYS_NOTHING_ELSE = ['thanks', 'greeting', 'other'];
 
 /**
@@ -45,7 +48,8 @@ export async function buildSituation(
 	const latest = (timeOf) => Math.max(0, ...threads.map((one) => Number(timeOf(one) ?? 0)));
 	const appointments = thread?.appointments ?? [];
 	const lastSentAt = latest(({ practiceWroteAt }) => practiceWroteAt);
-	const question = openQuestion(dialogue, { now, receivedAt: message.receivedAt, lastSentAt });
+	const writtenBy = Math.min(message.receivedAt, later(message.sentAt, CLOCK_SLACK));
+	const question = openQuestion(dialogue, { now, writtenBy, lastSentAt });
 	const justReminded = appointments.some(
 		({ remindedAt, status }) => remindedAt >= lastSentAt && status !== 'confirmed',
 	);
@@ -70,12 +74,16 @@ export async function buildSituation(
 		patient: { id: thread?.patientId, name: thread?.name, consentAt: thread?.consentAt },
 		appointments,
 		justReminded,
+		writtenBy,
 		handoffOpen,
 		silenced: handoffOpen || Boolean(thread?.assistantPaused),
 		throttled: !mayReplyAutomatically(message, now),
 		dialogue,
 		...question,
-		lastAskedAt: latest((one) => one.dialogue.askedAt),
+		lastAskedAt: Math.max(
+			message.whichAskedAt,
+			latest((one) => one.dialogue.askedAt),
+		),
 		message,
 		reading: readMessage(message, context, mayBeAnswer),
 		earlierName: dialogue.namedIn && (await nameGivenIn(db, dialogue.namedIn, context)),

@@ -40,20 +40,24 @@ async function deliberate(core, s) {
 async function takeTurn(core, inbound) {
 	const now = core.clock.now();
 	const { personId } = inbound;
-	if (inbound.hasHeldReplies && windowOpenUntil(inbound.windowOpenedAt, now)) {
-		await core.transact((tx) => releaseHeld(tx, personId));
-	}
+	// What waited for this person to write goes with the turn, ahead of its reply.
+	const commit = (work) =>
+		core.transact(async (tx) => {
+			const reopens = inbound.hasHeldReplies && windowOpenUntil(inbound.windowOpenedAt, now);
+			if (reopens) await releaseHeld(tx, personId);
+			await work(tx);
+		});
 	const threads = await loadThreads(core.db, personId, now);
 	const { practice, answersWhich, ...words } = await findPractice(core.db, inbound, threads, now);
-	if (!practice) return core.transact((tx) => answerUnplaced(tx, inbound, threads));
-	if (answersWhich) return core.transact((tx) => placeHeld(tx, inbound, practice.id));
+	if (!practice) return commit((tx) => answerUnplaced(tx, inbound, threads));
+	if (answersWhich) return commit((tx) => placeHeld(tx, inbound, practice.id));
 
 	const known = threads.find(({ professionalId }) => professionalId === practice.id);
 	const message = { ...inbound, ...words };
 	const s = await buildSituation(core, { now, practice, message, thread: known, threads });
 	const decision = await deliberate(core, s);
 
-	await core.transact(async (tx) => {
+	await commit(async (tx) => {
 		// Only one worker can delete the row, even if the queue gave the job to two.
 		const taken = await tx.db.deleteFrom('inbound').where('id', '=', inbound.id).executeTakeFirst();
 		if (taken.numDeletedRows === 0n) return;
@@ -76,7 +80,9 @@ export async function takeTurns(core, personId) {
 		const next = waiting.find(({ awaitsPractice }) => !awaitsPractice);
 		if (!next) return held.length > 0 && core.transact((tx) => dropExpiredHeld(tx, held));
 		try {
-			await takeTurn(core, { ...next, tap: readTap(next.tapId), othersAwait: held.length > 0 });
+			// When we last asked which practice, if that is still unanswered; else 0.
+			const whichAskedAt = Math.max(0, ...held.map(({ receivedAt }) => receivedAt));
+			await takeTurn(core, { ...next, tap: readTap(next.tapId), whichAskedAt });
 		} catch (error) {
 			await core.db
 				.updateTable('inbound')

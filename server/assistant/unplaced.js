@@ -40,9 +40,13 @@ export async function answerUnplaced(tx, message, threads) {
 	const content = holds
 		? replies.whichPracticeQuestion(threads)
 		: { text: strangerText(message, reading) };
-	if (reading.intent === 'emergency') content.text = `${emergency(null)}\n\n${content.text}`;
-	else if (!mayReplyAutomatically(message, tx.now)) return;
-	await postMessage(tx, { personId }, { purpose: 'reply', content });
+	if (reading.intent === 'emergency') {
+		const { text, asTemplate } = emergency(null);
+		const urgent = { ...content, text: `${text}\n\n${content.text}`, asTemplate };
+		await postMessage(tx, { personId }, { purpose: 'emergency', content: urgent });
+	} else if (mayReplyAutomatically(message, tx.now)) {
+		await postMessage(tx, { personId }, { purpose: 'reply', content });
+	}
 }
 
 /** Puts the held messages back in line, now for `professionalId`. */

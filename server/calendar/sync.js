@@ -2,7 +2,8 @@ import { sql } from 'kysely';
 import { LIVE_STATUSES } from '#schemas/appointment';
 import { raiseAlert } from '#server/alerts/raise';
 import { DAY, later, MINUTE } from '#server/clock';
-import { followCalendar, lockLive } from '#server/scheduling/appointments';
+import { lockAgenda } from '#server/scheduling/agenda-lock';
+import { followCalendar } from '#server/scheduling/appointments';
 import { GoogleError } from '#server/services/google/errors';
 import { updateConnection, withCalendar } from './connection.js';
 import { addCalendarTasks } from './tasks.js';
@@ -12,11 +13,18 @@ import { keepWatching } from './watch.js';
 const pollWait = () => (3 + Math.random() * 1.75) * MINUTE;
 
 // Our own writes come back as changes too, and so do new colours and titles.
-const differs = (appointment, event) =>
-	event.deleted ||
-	event.allDay ||
-	event.start !== appointment.startAt.getTime() ||
-	event.end !== appointment.endAt.getTime();
+function differs({ status, startAt, endAt }, { deleted, allDay, start, end }) {
+	if (status === 'cancelled') return !deleted;
+	return deleted || allDay || start !== startAt.getTime() || end !== endAt.getTime();
+}
+
+/** The live appointments, and those whose deletion can still be undone, as nobody has been told. */
+const followed = (db, practice) =>
+	db
+		.selectFrom('appointments')
+		.selectAll()
+		.where('professionalId', '=', practice.id)
+		.where((eb) => eb('status', 'in', LIVE_STATUSES).or('noticeDueAt', 'is not', null));
 
 /** A past visit is history, unless it was put off before it began and we only see that now. */
 const stillMatters = ({ startAt }, event, now) =>
@@ -34,7 +42,8 @@ async function ourWriteIsUnderWay(db, { id, professionalId, calendarEventId }) {
 
 /** Applies a fresh read of the event. False if we were changing it too, so that it must be reread. */
 async function reconcile(tx, practice, seen, event) {
-	const appointment = await lockLive(tx, practice, seen.id);
+	await lockAgenda(tx, practice.id);
+	const appointment = await followed(tx.db, practice).where('id', '=', seen.id).executeTakeFirst();
 	if (!appointment) return true;
 	if (appointment.revision !== seen.revision || (await ourWriteIsUnderWay(tx.db, seen)))
 		return false;
@@ -51,12 +60,8 @@ async function reconcile(tx, practice, seen, event) {
 async function suspectAppointments(db, practice, { events, complete, from }) {
 	if (events.length === 0 && !complete) return [];
 	const byId = new Map(events.map((event) => [event.id, event]));
-	const appointments = await db
-		.selectFrom('appointments')
-		.selectAll()
-		.where('professionalId', '=', practice.id)
+	const appointments = await followed(db, practice)
 		.where('startAt', '>', new Date(from))
-		.where('status', 'in', LIVE_STATUSES)
 		.where('googleSub', '=', practice.calendarSub)
 		.execute();
 	return appointments.filter((appointment) => {

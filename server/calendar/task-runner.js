@@ -8,7 +8,8 @@ import { eventFor } from './events.js';
 const TASKS_PER_RUN = 50;
 const RETRY = { first: 10 * SECOND, longest: 3 * MINUTE };
 
-async function perform(db, practice, calendar, { kind, eventId }) {
+/** Resolves true if it wrote the event's time. */
+async function perform(db, practice, calendar, { kind, eventId, onlyIfAt }) {
 	if (kind === 'delete') return calendar.deleteEvent(eventId);
 	if (kind === 'blank') return calendar.blankEvent(eventId);
 
@@ -19,9 +20,13 @@ async function perform(db, practice, calendar, { kind, eventId }) {
 	if (!appointment || appointment.status === 'cancelled') return calendar.deleteEvent(eventId);
 
 	const event = eventFor(practice, appointment, appointment.patientName);
-	return kind === 'rename'
-		? calendar.renameEvent(eventId, event.title)
-		: calendar.writeEvent(event);
+	if (kind === 'rename') return calendar.renameEvent(eventId, event.title);
+	if (onlyIfAt) {
+		const found = await calendar.getEvent(eventId);
+		if (found?.deleted || found?.start !== onlyIfAt.getTime()) return false;
+	}
+	await calendar.writeEvent(event);
+	return true;
 }
 
 /** A move that ran beside a 'write' may have been overwritten by it, so the write must be redone. */
@@ -56,8 +61,11 @@ export async function runCalendarTasks(core, practice) {
 		.execute();
 	for (const task of tasks) {
 		const revision = task.kind === 'write' && (await eventRevision(db, task));
+		let wrote;
 		try {
-			await withCalendar(core, practice, (calendar) => perform(db, practice, calendar, task));
+			wrote = await withCalendar(core, practice, (calendar) =>
+				perform(db, practice, calendar, task),
+			);
 		} catch (err) {
 			if (!(err instanceof GoogleError)) throw err;
 			core.log.warn({ err, professionalId: practice.id, task: task.kind }, 'calendar task failed');
@@ -67,9 +75,9 @@ export async function runCalendarTasks(core, practice) {
 				return;
 			}
 		}
-		const redo = task.kind === 'write' && (await changedSince(db, task, revision));
+		const redo = wrote === true && (await changedSince(db, task, revision));
 		const row = redo
-			? db.updateTable('calendarTasks').set(postpone(task))
+			? db.updateTable('calendarTasks').set({ ...postpone(task), onlyIfAt: null })
 			: db.deleteFrom('calendarTasks');
 		await row.where('id', '=', task.id).execute();
 	}

@@ -24,7 +24,9 @@ const selectConversations = (db, professionalId) =>
 		.innerJoin('persons as w', 'w.id', 'p.personId')
 		.select(['c.id', 'c.professionalId', 'c.patientId', 'c.handoffReason', 'c.flagged'])
 		.select(['c.lastMessageAt', 'p.name as patientName', 'p.assistantPaused', 'p.noContact'])
-		.select(['p.personId', 'w.phone as waPhone', 'w.windowOpenedAt'])
+		.select(['p.personId', 'w.phone as waPhone'])
+		// What the person wrote to another practice is no business of this one.
+		.select(sql`least(w.window_opened_at, c.patient_wrote_at)`.as('windowOpenedAt'))
 		.select((eb) =>
 			jsonObjectFrom(
 				eb

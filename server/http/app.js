@@ -1,6 +1,6 @@
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
-import Fastify from 'fastify';
+import Fastify, { LogController } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { requireSession } from '#server/accounts/sessions';
@@ -19,7 +19,7 @@ export async function buildApp(core, fastifyOptions = {}) {
 	const { settings, log } = core;
 	const app = Fastify({
 		loggerInstance: log,
-		disableRequestLogging: true,
+		logController: new LogController({ disableRequestLogging: true }),
 		bodyLimit: BODY_LIMIT,
 		routerOptions: { maxParamLength: 200 },
 		trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,

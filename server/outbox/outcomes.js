@@ -7,7 +7,7 @@ import { DAY, later } from '#server/clock';
 import { setFlag } from '#server/conversations/attention';
 import { forgetStrangers } from '#server/patients/persons';
 import { logReminder } from '#server/reminders/log';
-import { waitingMessage } from '#server/wording/appointment-messages';
+import { practiceMessage } from '#server/wording/appointment-messages';
 import { postMessage } from './post.js';
 import { withdraw } from './withdraw.js';
 
@@ -114,6 +114,9 @@ export async function holdForWindow(tx, row) {
 	if (!(await changeRow(tx.db, row, ['pending'], { state: 'held' }))) return;
 	tx.announce(row.professionalId, 'message:updated', { conversationId: row.conversationId });
 	if (alreadyTold) return;
-	const { asTemplate, text } = waitingMessage(await loadPractice(tx.db, row.professionalId));
+	const { asTemplate, text } = practiceMessage(
+		'messageWaiting',
+		await loadPractice(tx.db, row.professionalId),
+	);
 	await postMessage(tx, row, { purpose: 'waiting', content: { text, asTemplate } });
 }

@@ -61,6 +61,11 @@ async function repost(tx, narrow) {
 			.set({ deliveryStatus: null })
 			.where('id', '=', id)
 			.execute();
+		await tx.db
+			.updateTable('conversations')
+			.set({ practiceWroteAt: tx.now })
+			.where('id', '=', conversationId)
+			.execute();
 		tx.announce(professionalId, 'message:updated', { conversationId });
 		tx.enqueue(PURPOSES[purpose].queue, personId);
 	}

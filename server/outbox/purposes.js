@@ -2,6 +2,7 @@
 // to the patient: it passes a no-contact wish, and is repeated when its fate is unknown.
 export const PURPOSES = {
 	reply: { queue: 'replies', sender: 'assistant', answers: true },
+	emergency: { queue: 'replies', sender: 'assistant', answers: true, goesFirst: true },
 	professional: { queue: 'replies', sender: 'professional', answers: true },
 	notice: { queue: 'replies', sender: 'assistant' },
 	waiting: { queue: 'replies', sender: 'system', templateOnly: true },

@@ -2,7 +2,7 @@ import { later, MINUTE } from '#server/clock';
 import { setTimers } from '#server/db/timers';
 import { changeRow, holdForWindow, markAccepted, markFailed, markWithheld } from './outcomes.js';
 import { awaitTurnToSend } from './pace.js';
-import { purposesOf } from './purposes.js';
+import { PURPOSES, purposesOf } from './purposes.js';
 import { handleRefusal, handleSilence } from './refusals.js';
 import { chooseForm } from './window.js';
 
@@ -57,7 +57,8 @@ export const sendMessages = (queue) => async (core, personId) => {
 	for (;;) {
 		const rows = await openRows(core.db, queue, personId);
 		// A message waiting for its status lets later ones pass; one waiting for a retry does not.
-		const first = rows.find(({ state }) => state === 'pending');
+		const pending = rows.filter(({ state }) => state === 'pending');
+		const first = pending.find(({ purpose }) => PURPOSES[purpose].goesFirst) ?? pending[0];
 		const inPlay = rows.filter((row) => row === first || row.state === 'unknown');
 		if (inPlay.length === 0) return;
 		const row = inPlay.find(({ dueAt }) => dueAt <= core.clock.now());

@@ -6,6 +6,9 @@ const WINDOW = DAY - MINUTE;
 // WhatsApp cuts nothing: it refuses a longer text under buttons. Typing works in their place.
 const LONGEST_WITH_OPTIONS = 1024;
 
+export const losesOptions = ({ text, options }) =>
+	Boolean(options) && text.length > LONGEST_WITH_OPTIONS;
+
 /** Until when free text may go to someone who last wrote at `openedAt`; null once it may not. */
 export const windowOpenUntil = (openedAt, now) =>
 	openedAt && later(openedAt, WINDOW) > now ? later(openedAt, WINDOW) : null;
@@ -19,7 +22,7 @@ export function chooseForm(row, now) {
 	if (row.expiresAt && row.expiresAt <= now) return { expired: true };
 	if (row.noContact && !(answers && isOpen)) return { withheld: true };
 	if (isOpen && !templateOnly) {
-		return { content: free.text.length > LONGEST_WITH_OPTIONS ? { text: free.text } : free };
+		return { content: losesOptions(free) ? { text: free.text } : free };
 	}
 	return asTemplate ? { content: asTemplate } : { held: true };
 }

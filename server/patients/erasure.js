@@ -1,7 +1,9 @@
 import { LIVE_STATUSES } from '#schemas/appointment';
 import { addCalendarTasks } from '#server/calendar/tasks';
+import { later } from '#server/clock';
 import { postMessage } from '#server/outbox/post';
 import { lockAgenda } from '#server/scheduling/agenda-lock';
+import { STRAGGLER_WAIT } from '#server/scheduling/holds';
 import { appointmentMessage } from '#server/wording/appointment-messages';
 import { forgetStrangers } from './persons.js';
 
@@ -28,10 +30,29 @@ export async function erasePatient(tx, keys, practice, patient) {
 	await addCalendarTasks(tx, appointments, 'blank');
 	await addCalendarTasks(tx, ahead, 'delete');
 
+	// A booking under way may still write its event, and its turn would start a new thread.
+	const held = appointments.filter(({ status }) => status === 'held');
+	await addCalendarTasks(tx, held, 'write', { dueAt: later(tx.now, STRAGGLER_WAIT) });
+	await tx.db
+		.deleteFrom('inbound')
+		.where('personId', '=', patient.personId)
+		.where((eb) =>
+			eb('tapId', 'like', `${practice.linkCode}:%`).or(
+				eb.not(
+					eb.exists(
+						eb.selectFrom('patients').select('id').where('personId', '=', patient.personId),
+					),
+				),
+			),
+		)
+		.execute();
+
 	const to = { personId: patient.personId };
-	for (const appointment of ahead) {
-		if (patient.noContact || !LIVE_STATUSES.includes(appointment.status)) continue;
-		const content = appointmentMessage('cancelled', practice, appointment);
+	for (const { toldStartAt, ...appointment } of patient.noContact ? [] : ahead) {
+		// With an edit in Google not yet announced, the patient still expects the old time.
+		if (!toldStartAt && !LIVE_STATUSES.includes(appointment.status)) continue;
+		const expected = { ...appointment, startAt: toldStartAt ?? appointment.startAt };
+		const content = appointmentMessage('cancelled', practice, expected);
 		await postMessage(tx, to, { purpose: 'farewell', content });
 	}
 

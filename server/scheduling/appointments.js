@@ -25,7 +25,7 @@ async function update(tx, id, changes) {
 }
 
 /** Takes the agenda's lock and returns the appointment, if it is still live. */
-export async function lockLive(tx, practice, id) {
+async function lockLive(tx, practice, id) {
 	await lockAgenda(tx, practice.id);
 	return tx.db
 		.selectFrom('appointments')
@@ -136,10 +136,11 @@ export async function followCalendar(tx, practice, before, event) {
 	// An event may have no length, but a visit does.
 	const end = event.end > event.start ? event.end : event.start + (before.endAt - before.startAt);
 	const times = { startAt: new Date(event.start), endAt: new Date(end), setInCalendar: true };
-	const appointment =
-		event.start === before.startAt.getTime()
-			? await update(tx, before.id, times)
-			: await apply(tx, practice, before, { change: 'moved', by, values: times, editedAt });
+	const isRestored = before.status === 'cancelled';
+	const change = event.start === before.startAt.getTime() ? isRestored && 'booked' : 'moved';
+	const appointment = change
+		? await apply(tx, practice, before, { change, by, values: times, editedAt })
+		: await update(tx, before.id, times);
 	if (await overlapsAnother(tx.db, appointment)) {
 		await raiseAlert(tx, practice.id, 'clash', { appointmentId: appointment.id });
 	}

@@ -11,7 +11,7 @@ import { slotProblem } from './slots.js';
 
 const HOLD_LIFETIME = 3 * MINUTE;
 // Long enough for a write that timed out to land, so that undoing it comes last.
-const STRAGGLER_WAIT = MINUTE;
+export const STRAGGLER_WAIT = MINUTE;
 
 export const findByRequest = (db, { professionalId, requestKey }) =>
 	db
@@ -67,9 +67,11 @@ export async function releaseHold(tx, hold) {
 		.where('status', '=', 'held')
 		.executeTakeFirst();
 	if (numDeletedRows === 0n) return;
-	const undo = hold.movesId ? 'write' : 'delete';
-	await addCalendarTasks(tx, [hold], undo);
-	await addCalendarTasks(tx, [hold], undo, later(tx.now, STRAGGLER_WAIT));
+	// A move is undone only where it landed: the professional may have edited the event since.
+	const [undo, onlyIfAt] = hold.movesId ? ['write', hold.startAt] : ['delete'];
+	for (const dueAt of [tx.now, later(tx.now, STRAGGLER_WAIT)]) {
+		await addCalendarTasks(tx, [hold], undo, { dueAt, onlyIfAt });
+	}
 }
 
 /** For holds whose request died and was never retried. */

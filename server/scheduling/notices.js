@@ -1,10 +1,16 @@
+import { randomUUID } from 'node:crypto';
 import { MINUTE } from '#server/clock';
+import { setFlag } from '#server/conversations/attention';
+import { recordMessage } from '#server/conversations/messages';
 import { findRecipient } from '#server/conversations/recipient';
 import { postMessage } from '#server/outbox/post';
 import { appointmentMessage } from '#server/wording/appointment-messages';
 
 const QUIET_PERIOD = 2 * MINUTE;
 const LONGEST_WAIT = 4 * MINUTE;
+
+const NOT_TOLD =
+	'Su cita cambió en tu calendario, pero no le avisamos porque pidió no ser contactado.';
 
 export const NO_NOTICE_PENDING = { toldStartAt: null, editSeenAt: null, noticeDueAt: null };
 
@@ -16,6 +22,7 @@ export async function notifyPatient(tx, practice, appointment, change) {
 		purpose: 'notice',
 		content: appointmentMessage(change, practice, appointment),
 		appointmentId: appointment.id,
+		expiresAt: appointment.startAt,
 	});
 	return 'sent';
 }
@@ -31,6 +38,13 @@ export function postponedNotice(tx, appointment, editedAt) {
 	};
 }
 
+/** An edit made in Google has no screen of ours on which to say so. */
+async function noteWithheld(tx, { patientId }) {
+	const thread = await findRecipient(tx.db, patientId);
+	await recordMessage(tx, thread, { id: randomUUID(), sender: 'system', text: NOT_TOLD });
+	await setFlag(tx, thread, true);
+}
+
 /** The caller holds the agenda's lock. */
 export async function sendDueNotices(tx, practice) {
 	const due = await tx.db
@@ -42,10 +56,11 @@ export async function sendDueNotices(tx, practice) {
 	for (const appointment of due) {
 		const { id, status, startAt, toldStartAt } = appointment;
 		await tx.db.updateTable('appointments').set(NO_NOTICE_PENDING).where('id', '=', id).execute();
-		if (status === 'cancelled') {
-			await notifyPatient(tx, practice, { ...appointment, startAt: toldStartAt }, 'cancelled');
-		} else if (startAt.getTime() !== toldStartAt.getTime()) {
-			await notifyPatient(tx, practice, appointment, 'moved');
-		}
+		const isCancelled = status === 'cancelled';
+		if (!isCancelled && startAt.getTime() === toldStartAt.getTime()) continue;
+		const notice = isCancelled
+			? await notifyPatient(tx, practice, { ...appointment, startAt: toldStartAt }, 'cancelled')
+			: await notifyPatient(tx, practice, appointment, 'moved');
+		if (notice === 'withheld') await noteWithheld(tx, appointment);
 	}
 }

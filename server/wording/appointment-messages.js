@@ -11,6 +11,7 @@ const BUTTON_ACTIONS = {
 	moved: ['change', 'cancel'],
 	cancelled: ['book'],
 	messageWaiting: ['read'],
+	emergency: ['human'],
 };
 
 /** An online patient may live in another zone. */
@@ -46,11 +47,11 @@ export function appointmentMessage(template, practice, appointment) {
 	return inBothForms(template, values, payloads);
 }
 
-export const waitingMessage = (practice) =>
+export const practiceMessage = (template, practice) =>
 	inBothForms(
-		'messageWaiting',
+		template,
 		{ practice: practice.displayName },
-		BUTTON_ACTIONS.messageWaiting.map((action) => tapId(practice, action)),
+		BUTTON_ACTIONS[template].map((action) => tapId(practice, action)),
 	);
 
 /** One number serves many practices, so a message says whose it is. */

@@ -212,3 +212,16 @@ test('the turned-away reply comes again after a day', async () => {
 	await world.advance(24 * HOUR + MINUTE);
 	assert.match((await patient.say('hola')).text, /no está recibiendo citas/);
 });
+
+test('a "sí" written before our question, and delivered late, cancels nothing', async () => {
+	const { practice, patient } = await world.patientOf();
+	await patient.book(practice);
+	await patient.say('quiero cancelar mi cita');
+	await world.standIns.whatsapp.inbound({
+		from: patient.from,
+		text: 'sí',
+		sentAt: world.clock.now() - 10 * MINUTE,
+	});
+	await world.settle();
+	assert.equal((await practice.appointments())[0].status, 'booked');
+});

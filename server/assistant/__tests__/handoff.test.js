@@ -121,6 +121,13 @@ test('BAJA takes effect during a handoff, and beside a symptom', async () => {
 	assert.equal((await conversationOf(practice)).handoffReason, 'clinical');
 });
 
+test('an opt-out and a request about data in one message both take effect', async () => {
+	const { practice, patient } = await world.patientOf();
+	await patient.say('ya no me manden mensajes y borren mis datos');
+	const { noContact, handoffReason } = await conversationOf(practice);
+	assert.deepEqual([noContact, handoffReason], [true, 'requested']);
+});
+
 test('thanks, emoji and reactions never escalate', async () => {
 	const { practice, patient } = await world.patientOf();
 	for (const text of ['gracias', '🙏', '👍👍', 'ok', '??', '...', 'muchas gracias'])
@@ -154,7 +161,11 @@ test('the longest greeting, name and address leave the notice whole, with its bu
 		address: 'D'.repeat(200),
 		greeting: 'G'.repeat(300),
 	};
-	const reply = await world.patient().say((await world.practice({ profile })).linkText);
+	const { linkText } = await world.practice({ profile });
+	const [facts, reply] = await world
+		.patient()
+		.act({ text: `${linkText} dónde está y qué horario tiene?` });
+	assert.match(facts.text, /Horario de atención/);
 	assert.match(reply.text, /\/aviso\/\w{8}\n\n¿Aceptas\?$/);
 	assert.equal(reply.options[0].title, 'Acepto');
 });

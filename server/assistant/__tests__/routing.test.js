@@ -145,3 +145,26 @@ test('a message that names the other professional does not continue the exchange
 	assert.match((await patient.say('quiero cita el lunes con la psicóloga Torres')).text, WHICH);
 	assert.match((await patient.say('la psicóloga')).text, /Ana Torres[^]*Lunes/);
 });
+
+test('once a practice has written, a number answers that practice and places no held text', async () => {
+	const { ana, beto, patient } = await patientOfTwo();
+	await world.advance(HOUR);
+	assert.match((await patient.say('sigo con ataques de pánico')).text, WHICH);
+	await patient.say(ana.linkText);
+	assert.match((await patient.say('2')).text, /Ana Torres quedó agendada/);
+	assert.doesNotMatch((await textsAt(beto)).join(), /pánico/);
+});
+
+test("writing to one practice neither lifts another's no-contact nor takes its answers", async () => {
+	const { ana, beto, patient } = await patientOfTwo();
+	const [{ id, patientId }] = await ana.conversations();
+	const write = (text) => ana.api.request('POST', `/conversations/${id}/messages`, { text });
+	await world.advance(25 * HOUR);
+	await write('¿Cómo sigues?');
+	await world.settle();
+	assert.equal((await patient.act({ text: beto.linkText })).length, 2);
+	assert.match((await patient.say('con mucha ansiedad')).text, WHICH);
+
+	await ana.api.patch(`/patients/${patientId}`, { noContact: true });
+	assert.equal((await write('Regresa')).status, 409);
+});

@@ -134,5 +134,7 @@ export const afterLosingSlot = (s, { goal }) =>
 export function afterTaking(s, { moving }, appointment) {
 	const hasNewTime = moving && moving.startAt !== Number(appointment.startAt);
 	const receipt = appointmentMessage(hasNewTime ? 'moved' : 'booked', s.practice, appointment);
-	return andThen(tell(receipt), { flag: false, dialogue: { cancelled: null } });
+	// A receipt that failed must not be sent again once the appointment has changed or begun.
+	const posting = { appointmentId: appointment.id, expiresAt: appointment.startAt };
+	return andThen(tell(receipt), { posting, flag: false, dialogue: { cancelled: null } });
 }

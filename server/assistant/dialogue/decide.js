@@ -15,17 +15,21 @@ const HANDOFF_INTENTS = { human: 'requested', complaint: 'complaint' };
 
 export const isGesture = ({ kind }) => ['reaction', 'revoke', 'sticker'].includes(kind);
 
-/** `{ line, ...changes }` for a wish about messages or personal data. */
-function privacyRequest({ reading: { keyword, privacy, intent }, handoffOpen }) {
+function contactWish({ keyword, privacy, intent }) {
 	if (keyword === 'start') return { line: RESUMED, patient: { noContact: false } };
-	if (keyword === 'stop' || [privacy, intent].includes('opt_out')) {
-		return { line: STOPPED, patient: { noContact: true } };
-	}
-	if (![privacy, intent].includes('data_rights')) return null;
+	const stops = keyword === 'stop' || [privacy, intent].includes('opt_out');
+	return stops ? { line: STOPPED, patient: { noContact: true } } : null;
+}
+
+/** `{ line, ...changes }` for a wish about messages, a request about personal data, or both. */
+function privacyRequest({ reading, handoffOpen }) {
+	const wish = contactWish(reading);
+	if (!reading.asksForData && reading.intent !== 'data_rights') return wish;
 	return {
-		line: DATA_REQUEST_NOTED,
+		...wish,
+		line: [wish?.line, DATA_REQUEST_NOTED].filter(Boolean).join(' '),
 		alert: 'handoff',
-		...(!handoffOpen && { handoff: 'requested' }),
+		handoff: handoffOpen ? undefined : 'requested',
 	};
 }
 
@@ -33,12 +37,13 @@ function withPrivacy(request, decision) {
 	if (!request) return decision;
 	const { line, ...changes } = request;
 	const text = [decision.reply?.text, line].filter(Boolean).join('\n\n');
-	return withoutQuestion({ ...changes, ...decision, reply: { text } });
+	return withoutQuestion({ ...changes, ...decision, reply: { ...decision.reply, text } });
 }
 
 const declareEmergency = ({ practice }) =>
 	withoutQuestion({
-		reply: { text: emergency(practice) },
+		reply: emergency(practice),
+		posting: { purpose: 'emergency' },
 		handoff: 'clinical',
 		alert: 'emergency',
 	});

@@ -34,9 +34,9 @@ const takeName = (s, name) =>
 		leadWith(factsAskedFor(s), book(s, goalSoFar(s))),
 	);
 
-function consentAnswer({ message, reading, asked, dialogue }) {
+function consentAnswer({ message, writtenBy, reading, asked, dialogue }) {
 	// Nobody accepts a notice that they have not been given.
-	if (!dialogue.noticeAt || message.receivedAt < dialogue.noticeAt) return null;
+	if (!dialogue.noticeAt || writtenBy < dialogue.noticeAt) return null;
 	if (message.tap) return { accept: 'yes', refuse: 'no' }[message.tap.action];
 	return asked === 'consent' && !reading.emojiOnly && !reading.hedged ? reading.intent : null;
 }

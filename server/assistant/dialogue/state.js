@@ -12,6 +12,7 @@
 //
 // A decision has the changes to that state in `dialogue`, and any of: `reply`, `lead` (words that
 // go before it), `action`, `patient` (changes to the record), `consent`, `handoff`, `flag`, `alert`.
+// `posting` is how the outbox must treat the reply, where that is not as any other.
 import { DAY } from '#server/clock';
 
 const NO_QUESTION = { asked: null, question: null, offered: null, about: null };
@@ -53,9 +54,9 @@ export const leadWith = (lead, decision) => andThen({ lead }, decision);
  * went out. `interrupted`: something else, such as a reminder, has been sent since, so a bare "sí"
  * may be about that. `lapsedOffer`: slots were listed, but too long ago to book one unasked.
  */
-export function openQuestion(dialogue, { now, receivedAt, lastSentAt }) {
+export function openQuestion(dialogue, { now, writtenBy, lastSentAt }) {
 	const { asked = null, askedAt } = dialogue;
-	const crossed = Boolean(asked) && receivedAt < askedAt;
+	const crossed = Boolean(asked) && writtenBy < askedAt;
 	const interrupted = lastSentAt > askedAt;
 	const isStale =
 		!NEVER_STALE.includes(asked) &&

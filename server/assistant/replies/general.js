@@ -4,7 +4,7 @@ import { tapId } from '#server/wording/taps';
 
 export const NOT_UNDERSTOOD = 'Perdón, no te entendí.';
 export const PLEASE_TYPE =
-	'No puedo escuchar audios ni abrir archivos. Por favor escribe tu mensaje o toca una opción.';
+	'Solo puedo leer texto, no audios ni adjuntos. Por favor escribe tu mensaje o toca una opción.';
 export const STALE_BUTTON = 'Esa opción ya no está vigente.';
 export const TO_BE_SURE = 'Para no equivocarme, responde sí o no.';
 export const WHICH_ONE = 'Solo me falta saber cuál horario prefieres.';

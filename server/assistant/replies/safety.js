@@ -1,15 +1,18 @@
 // Fixed words. Nothing here depends on what the patient wrote, so nothing here can be advice.
-
-export const emergency = (practice) =>
-	[
-		'Si tu vida o la de alguien más está en peligro, llama ahora al *911*.',
-		'Si estás en crisis emocional o piensas en hacerte daño, llama a la Línea de la Vida: *800 911 2000* (gratuita, las 24 horas).',
-		practice && `Ya le avisé a ${nameOf(practice)}, pero no esperes su respuesta para pedir ayuda.`,
-	]
-		.filter(Boolean)
-		.join('\n\n');
+import { practiceMessage } from '#server/wording/appointment-messages';
 
 const nameOf = ({ displayName }) => displayName ?? 'tu profesional';
+
+const CALL_FOR_HELP =
+	'Si tu vida o la de alguien más está en peligro, llama ahora al *911*.\n\nSi estás en crisis emocional o piensas en hacerte daño, llama a la Línea de la Vida: *800 911 2000* (gratuita, las 24 horas).';
+
+/** It has a template, so that it goes even if WhatsApp says that the window is closed. */
+export const emergency = (practice) => ({
+	text: practice
+		? `${CALL_FOR_HELP}\n\nYa le avisé a ${nameOf(practice)}, pero no esperes su respuesta para pedir ayuda.`
+		: CALL_FOR_HELP,
+	asTemplate: practiceMessage('emergency', practice ?? {}).asTemplate,
+});
 
 export const HANDOFF = {
 	clinical: (practice) =>

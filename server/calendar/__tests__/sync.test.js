@@ -15,6 +15,13 @@ const spanFrom = (start, minutes = 50) => ({
 	end: { dateTime: new Date(start + minutes * MINUTE).toISOString() },
 });
 
+/** Opening the Agenda asks for a sync. */
+async function lookNow({ api }) {
+	await world.advance(MINUTE / 2);
+	await api.get('/calendar/busy?from=2027-01-11T00:00:00Z&to=2027-01-12T00:00:00Z');
+	await world.settle();
+}
+
 async function booked() {
 	const { practice, patient } = await world.patientOf();
 	const appointment = await patient.book(practice, 'el lunes a las 12');
@@ -53,11 +60,6 @@ test('acceptance check 8: an event moved in Google moves the appointment and tel
 });
 
 test('quick successive edits give one notice, and an edit undone gives none', async () => {
-	const lookNow = async ({ api }) => {
-		await world.advance(MINUTE / 2);
-		await api.get('/calendar/busy?from=2027-01-11T00:00:00Z&to=2027-01-12T00:00:00Z');
-		await world.settle();
-	};
 	const [dragged, undone] = [await booked(), await booked()];
 	for (const hours of [1, 4, 5]) {
 		await dragged.edit(spanFrom(dragged.start + hours * HOUR));
@@ -94,6 +96,47 @@ test('an event deleted in Google cancels, across pages and after an expired sync
 			[true],
 		);
 	}
+});
+
+test('a deletion undone in time is never announced', async () => {
+	const { practice, remove, edit, detail, news } = await booked();
+	await remove();
+	await lookNow(practice);
+	assert.equal((await detail()).status, 'cancelled');
+	await edit({ status: 'confirmed' });
+	await nextPoll();
+	const { status, reminders } = await detail();
+	assert.deepEqual(
+		[status, reminders.filter((job) => job.status === 'pending').length, news()],
+		['booked', 2, []],
+	);
+});
+
+test("undoing a failed move does not undo the professional's own deletion", async () => {
+	const { practice, patient, remove, detail } = await booked();
+	await patient.say('cámbiala a las 5');
+	google.failNext({
+		match: 'events.patch',
+		account: practice.account,
+		status: 503,
+		count: Infinity,
+	});
+	await patient.tap(/5:00/);
+	await remove();
+	google.recover();
+	await nextPoll();
+	assert.deepEqual([(await detail()).status, await practice.events()], ['cancelled', []]);
+});
+
+test('the professional learns of a notice that was withheld, or that would name a past time', async () => {
+	const [quiet, past] = [await booked(), await booked()];
+	await quiet.patient.say('BAJA');
+	await quiet.remove();
+	await past.edit(spanFrom(world.clock.now() - 2 * HOUR));
+	await nextPoll();
+	const [{ needsAttention, lastMessage }] = await quiet.practice.conversations();
+	assert.deepEqual([needsAttention, lastMessage.sender, quiet.news().length], [true, 'system', 1]);
+	assert.deepEqual([past.news(), past.pushed()], [[], ['delivery_failed']]);
 });
 
 test('our own writes, a new colour, a resync and a failing Google change nothing', async () => {

@@ -69,6 +69,7 @@ export const statements = [
 		google_sub text not null,
 		event_id text not null,
 		kind text not null check (kind in ('write', 'rename', 'blank', 'delete')),
+		only_if_at timestamptz,
 		due_at timestamptz not null,
 		failures integer not null default 0
 	)`,

@@ -185,6 +185,26 @@ test('a status that overtakes a lost answer settles it, so nothing is repeated',
 	);
 });
 
+test('the emergency reply passes a waiting retry, and a closed window', async () => {
+	const { patient, fail, write } = await thread();
+	fail({ code: 131056, count: 2 });
+	await write('En espera');
+	assert.match((await patient.say('me quiero matar')).text, /911/);
+	await world.advance(MINUTE);
+	fail({ code: 131047, viaWebhook: true });
+	assert.equal((await patient.say('me quiero matar')).template, 'lineas_de_emergencia');
+});
+
+test('a failed receipt cannot be sent again after the appointment is cancelled', async () => {
+	const { practice, patient, path, fail, copiesOf } = await thread();
+	fail({ code: 131026 });
+	await patient.act({ tap: patient.option(/9:00/).id });
+	const receipt = (await practice.api.get(path)).items.at(-1);
+	await practice.api.post(`/appointments/${(await practice.appointments())[0].id}/cancel`);
+	assert.equal((await practice.api.request('POST', `${path}/${receipt.id}/retry`, {})).status, 409);
+	assert.equal(copiesOf('agendada'), 0);
+});
+
 test('a two-line address makes a template that WhatsApp accepts', async () => {
 	const { job, copiesOf } = await remindedWith();
 	assert.deepEqual([(await job()).status, copiesOf('Piso 3')], ['sent', 3]);

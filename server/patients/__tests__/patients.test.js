@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { connectCalendar } from '#sandbox/practice-setup';
 import { HOUR } from '#server/clock';
 import { startSandbox } from '#testing/harness';
+import { until } from '#testing/until';
 
 const world = await startSandbox();
 const { google } = world.standIns;
@@ -81,6 +82,22 @@ test('deleting an account leaves no trace of it or of its patients', async () =>
 	await practice.api.delete('/me');
 	await world.settle();
 	assert.deepEqual(await tablesHolding(...traces, practice.email, practice.account), []);
+});
+
+test('erasing a patient in the middle of their booking leaves no event and no new thread', async (t) => {
+	const { practice, patient } = await world.patientOf();
+	const [{ id }] = await practice.patients();
+	const inserts = google.calls['events.insert'];
+	google.failNext({ match: 'events.insert', account: practice.account, mode: 'stall' });
+	t.after(google.recover);
+	const tapping = patient.act({ tap: patient.option(/9:00/).id });
+	await until('the event is being written', () => google.calls['events.insert'] > inserts);
+	await practice.api.delete(`/patients/${id}`);
+	google.recover();
+	await tapping;
+	await world.advance(HOUR);
+	assert.deepEqual([await practice.events(), await practice.patients()], [[], []]);
+	assert.doesNotMatch(JSON.stringify(google.allEvents(practice.account)), /Luis/);
 });
 
 test('erasure is per practice', async () => {

@@ -33,7 +33,11 @@ export const spanOf = ({ id, start, end }, calendarZone) => ({
 /** Of a deleted event, Google promises only the id and the status. */
 export const stateOf = (event, calendarZone) =>
 	isDeleted(event)
-		? { id: event.id, deleted: true }
+		? {
+				id: event.id,
+				deleted: true,
+				...(event.updated && { updatedAt: Date.parse(event.updated) }),
+			}
 		: { ...spanOf(event, calendarZone), deleted: false, updatedAt: Date.parse(event.updated) };
 
 export const eventBody = ({ appointmentId, title, start, end, timezone }) => ({

@@ -87,6 +87,7 @@ CREATE TABLE public.calendar_tasks (
     google_sub text NOT NULL,
     event_id text NOT NULL,
     kind text NOT NULL,
+    only_if_at timestamp with time zone,
     due_at timestamp with time zone NOT NULL,
     failures integer DEFAULT 0 NOT NULL,
     CONSTRAINT calendar_tasks_kind_check CHECK ((kind = ANY (ARRAY['write'::text, 'rename'::text, 'blank'::text, 'delete'::text])))
@@ -336,36 +337,36 @@ CREATE TABLE public.timers (
     key text NOT NULL,
     due_at timestamp with time zone NOT NULL
 );
-INSERT INTO public.alerts OVERRIDING SYSTEM VALUE VALUES (4, '1af06208-05c7-41f4-8c67-88b01f894a94', 'calendar_expired', NULL, NULL, 'ExponentPushToken[phone-2]', 1, '2027-01-07 15:05:06.228+00', '2027-01-07 15:05:03.751+00');
-INSERT INTO public.alerts OVERRIDING SYSTEM VALUE VALUES (6, 'bbab7b6f-7144-4e0b-893e-ba375c327320', 'delivery_failed', 'd4d525a2-f97f-445b-bfee-39d1543432b4', 'b30cb346-b425-45d0-8326-b057cdc65ed1', 'ExponentPushToken[phone-1]', 1, '2027-01-07 15:05:06.08+00', '2027-01-07 15:05:03.822+00');
-INSERT INTO public.appointments VALUES ('8a164884-551b-444d-a4ca-320c61644a90', 'bbab7b6f-7144-4e0b-893e-ba375c327320', '8bf93fd1-9ab6-4d29-aa2c-fbbd27a2439c', '2027-01-07 18:00:00+00', '2027-01-07 18:50:00+00', 'in_person', 'booked', 'assistant', '2727f28f198f4dcc8cf1279bea62f981', '10187619015917730511', 'cc3d68e2-4a7d-4610-9c84-011da342543b 1799344800000', NULL, false, 1, NULL, NULL, NULL, '2027-01-06 14:00:02.31+00');
-INSERT INTO public.appointments VALUES ('f02bb72c-bb7b-4190-a42f-3de317db734e', 'bbab7b6f-7144-4e0b-893e-ba375c327320', '8bf93fd1-9ab6-4d29-aa2c-fbbd27a2439c', '2027-01-11 15:00:00+00', '2027-01-11 15:50:00+00', 'in_person', 'booked', 'assistant', '45e5ee0154d041aea39cbbde3ea04c7f', '10187619015917730511', 'e5c5238a-ec99-40d9-9d6c-a8e944c9be9c 1799679600000', NULL, false, 1, NULL, NULL, NULL, '2027-01-06 14:00:02.524+00');
-INSERT INTO public.appointments VALUES ('91633c6e-9061-4831-a023-5c95f070beaa', '1af06208-05c7-41f4-8c67-88b01f894a94', 'b128a9d1-5b8c-4631-9be4-18800f536fe1', '2027-01-13 15:00:00+00', '2027-01-13 15:50:00+00', 'in_person', 'cancelled', 'assistant', '35abd85714f24c4098f593d79c074e92', '11851802980453279496', '10bb55f1-1d01-47f5-9090-4faa67d25a00 1799852400000', NULL, false, 2, NULL, NULL, NULL, '2027-01-07 15:05:03.708+00');
-INSERT INTO public.appointments VALUES ('b30cb346-b425-45d0-8326-b057cdc65ed1', 'bbab7b6f-7144-4e0b-893e-ba375c327320', '1bb0454f-4db6-42c4-919f-454f40382747', '2027-01-12 15:00:00+00', '2027-01-12 15:50:00+00', 'in_person', 'cancelled', 'assistant', '121b2bbb10b541be882e06cc577e8816', '10187619015917730511', '097fcdf9-b61c-4d4e-b93a-9052007fb842 1799766000000', NULL, false, 2, NULL, NULL, NULL, '2027-01-07 15:05:03.794+00');
-INSERT INTO public.attempts VALUES ('Uk1ssxpzwWZo0k0a3yi1Ac65ro1tUQVDGM6aEc5Xhuk', 1, '2027-01-07 15:06:03.837+00');
-INSERT INTO public.attempts VALUES ('t43X0sxg7dDmcRPjTs3-2CSmmq4lIcUOtjssARVxhsw', 1, '2027-01-07 15:20:03.841+00');
-INSERT INTO public.availability VALUES ('bbab7b6f-7144-4e0b-893e-ba375c327320', '[{"end": "14:00", "start": "09:00", "weekday": 1}, {"end": "20:00", "start": "16:00", "weekday": 1}, {"end": "14:00", "start": "09:00", "weekday": 2}, {"end": "20:00", "start": "16:00", "weekday": 2}, {"end": "14:00", "start": "09:00", "weekday": 3}, {"end": "20:00", "start": "16:00", "weekday": 3}, {"end": "14:00", "start": "09:00", "weekday": 4}, {"end": "20:00", "start": "16:00", "weekday": 4}, {"end": "14:00", "start": "09:00", "weekday": 5}, {"end": "20:00", "start": "16:00", "weekday": 5}]', 50, 10, 2, 30);
-INSERT INTO public.availability VALUES ('1af06208-05c7-41f4-8c67-88b01f894a94', '[{"end": "14:00", "start": "09:00", "weekday": 1}, {"end": "20:00", "start": "16:00", "weekday": 1}, {"end": "14:00", "start": "09:00", "weekday": 2}, {"end": "20:00", "start": "16:00", "weekday": 2}, {"end": "14:00", "start": "09:00", "weekday": 3}, {"end": "20:00", "start": "16:00", "weekday": 3}, {"end": "14:00", "start": "09:00", "weekday": 4}, {"end": "20:00", "start": "16:00", "weekday": 4}, {"end": "14:00", "start": "09:00", "weekday": 5}, {"end": "20:00", "start": "16:00", "weekday": 5}]', 50, 10, 2, 30);
-INSERT INTO public.calendar_connections VALUES ('bbab7b6f-7144-4e0b-893e-ba375c327320', 'primary', 'connected', '10187619015917730511', 'agenda1@example.com', 'BmnBQe_a-oyturTe.uFwvfSjXQKmOze3vdNDaTA.eKOez3PqalrELnaYdUsGdjUP9Ryvu6Hjy7-gCwyn0Vq_Ja1kYZu3', 'eyJhY2NvdW50IjoiYWdlbmRhMUBleGFtcGxlLmNvbSIsInN5bmNFcmEiOjAsInZlcnNpb24iOjN9', '2027-01-07 15:05:03.554+00', '2027-01-07 15:09:22.035+00', NULL);
-INSERT INTO public.calendar_connections VALUES ('1af06208-05c7-41f4-8c67-88b01f894a94', 'primary', 'expired', '11851802980453279496', 'agenda2@example.com', 'w_CveVNwxSXItQ7G.EJf33KOkJpcNsxM9sdy2oQ.KhlLjW291NvzqY3daJtsYP5a1ELETCGCrM4PkYTeDo-m9rSV9BsX', 'eyJhY2NvdW50IjoiYWdlbmRhMkBleGFtcGxlLmNvbSIsInN5bmNFcmEiOjAsInZlcnNpb24iOjF9', '2027-01-07 15:05:03.556+00', '2027-01-07 15:08:32.637+00', NULL);
-INSERT INTO public.calendar_tasks OVERRIDING SYSTEM VALUE VALUES (1, '1af06208-05c7-41f4-8c67-88b01f894a94', '11851802980453279496', '35abd85714f24c4098f593d79c074e92', 'delete', '2027-01-07 15:05:15.232+00', 1);
-INSERT INTO public.conversations VALUES ('78d1ad9e-7209-484b-b365-529a0be4ef03', 'bbab7b6f-7144-4e0b-893e-ba375c327320', '8bf93fd1-9ab6-4d29-aa2c-fbbd27a2439c', '100200300400500', NULL, false, '{"goal": null, "about": null, "asked": null, "misses": 0, "askedAt": 1799244002456, "namedIn": null, "offered": null, "noticeAt": 1799244002016, "question": null, "cancelled": null}', '2027-01-07 15:00:03.413+00', '2027-01-06 14:00:02.524+00', '2027-01-07 15:00:03.413+00');
-INSERT INTO public.conversations VALUES ('d4d525a2-f97f-445b-bfee-39d1543432b4', 'bbab7b6f-7144-4e0b-893e-ba375c327320', '1bb0454f-4db6-42c4-919f-454f40382747', '100200300400500', 'requested', true, '{"goal": null, "about": null, "asked": null, "misses": 0, "askedAt": 1799244003148, "namedIn": null, "offered": null, "noticeAt": 1799244002950, "question": null, "cancelled": null}', '2027-01-07 15:05:03.794+00', '2027-01-07 15:05:03.638+00', '2027-01-07 15:05:03.794+00');
-INSERT INTO public.conversations VALUES ('86bcdf2f-554b-4e08-92ce-eee2f9e529e5', '1af06208-05c7-41f4-8c67-88b01f894a94', 'b128a9d1-5b8c-4631-9be4-18800f536fe1', '100200300400500', NULL, false, '{"goal": null, "about": null, "asked": null, "misses": 0, "askedAt": 1799244002785, "namedIn": null, "offered": null, "noticeAt": 1799244002597, "question": null, "cancelled": null}', '2027-01-07 15:05:03.708+00', '2027-01-06 14:00:02.868+00', '2027-01-07 15:05:03.708+00');
-INSERT INTO public.devices VALUES ('ExponentPushToken[phone-1]', 'bbab7b6f-7144-4e0b-893e-ba375c327320', '372186d7-5014-47f6-ac06-d7820a921366', '2027-01-06 14:00:00.697+00');
-INSERT INTO public.devices VALUES ('ExponentPushToken[phone-2]', '1af06208-05c7-41f4-8c67-88b01f894a94', '73f04e6f-a938-4b57-b0c2-8ad0169b664f', '2027-01-06 14:00:01.349+00');
-INSERT INTO public.entitlements VALUES ('bbab7b6f-7144-4e0b-893e-ba375c327320', 'yearly', '2028-01-06 14:00:01.249+00', NULL);
-INSERT INTO public.entitlements VALUES ('1af06208-05c7-41f4-8c67-88b01f894a94', 'monthly', '2027-01-20 14:00:01.48+00', '2027-01-20 14:00:01.48+00');
-INSERT INTO public.erasures VALUES ('29860762-80e9-4814-9945-409b40038cf2', 'tRDFaHnbhIGqUq-U5oZPuznd6WLqJUg_FSWfO_nrmwg', '2027-01-06 14:00:01.85+00', '2027-01-06 14:00:01.993+00');
-INSERT INTO public.inbound OVERRIDING SYSTEM VALUE VALUES ('566c751f-8b4e-417c-b46c-46b7df926569', 21, '0c3d1bb3-91dc-4a20-81c4-898296a34ebe', 'wamid.NTIxNTUwMDAwMDAwMyA4YjRjLTdhMjYyMGZkMzMwYQ==', 'text', 'hola', NULL, NULL, '2027-01-07 15:05:03+00', '2027-01-07 15:05:03.574+00', true, NULL, 0);
+INSERT INTO public.alerts OVERRIDING SYSTEM VALUE VALUES (4, '338a4923-dfec-4930-b35f-f7200b2676d9', 'calendar_expired', NULL, NULL, 'ExponentPushToken[phone-2]', 1, '2027-01-07 15:05:07.964+00', '2027-01-07 15:05:05.518+00');
+INSERT INTO public.alerts OVERRIDING SYSTEM VALUE VALUES (6, '8bbeb376-8f48-43bc-8a70-31f70bf4eb64', 'delivery_failed', '1da6ef81-c41c-4692-aee2-dd1ee94ddd43', 'cc925a01-de15-427a-8d2e-77d4f18b5e7c', 'ExponentPushToken[phone-1]', 1, '2027-01-07 15:05:08.13+00', '2027-01-07 15:05:05.654+00');
+INSERT INTO public.appointments VALUES ('1d705d76-ff20-426f-b33e-29682b508633', '8bbeb376-8f48-43bc-8a70-31f70bf4eb64', '4e825fbd-eb0b-46fa-b6db-816e510cf591', '2027-01-07 18:00:00+00', '2027-01-07 18:50:00+00', 'in_person', 'booked', 'assistant', '2eff6c71bf144bcf9496624c84976067', '10187619015917730511', '088f010a-b505-441d-b309-3f2ade876a3d 1799344800000', NULL, false, 1, NULL, NULL, NULL, '2027-01-06 14:00:03.505+00');
+INSERT INTO public.appointments VALUES ('862939b9-6d22-45fe-8f2d-23147bcfa5cf', '8bbeb376-8f48-43bc-8a70-31f70bf4eb64', '4e825fbd-eb0b-46fa-b6db-816e510cf591', '2027-01-11 15:00:00+00', '2027-01-11 15:50:00+00', 'in_person', 'booked', 'assistant', '41edc682962749c89305dbb5bb8d0a36', '10187619015917730511', '28ef7175-64b9-4e1a-adb6-dce2bc547335 1799679600000', NULL, false, 1, NULL, NULL, NULL, '2027-01-06 14:00:03.705+00');
+INSERT INTO public.appointments VALUES ('eb7c5e76-c6e2-4646-8768-4457a03d4e89', '338a4923-dfec-4930-b35f-f7200b2676d9', '348cf205-fa0a-4b41-87b1-b2cc7cbfbe18', '2027-01-13 15:00:00+00', '2027-01-13 15:50:00+00', 'in_person', 'cancelled', 'assistant', '2a86e8129a5341f68bec3c7a6f4087e2', '11851802980453279496', 'fae0d71a-0fd5-4cb3-9c96-d322c1c9ea97 1799852400000', NULL, false, 2, NULL, NULL, NULL, '2027-01-07 15:05:05.452+00');
+INSERT INTO public.appointments VALUES ('cc925a01-de15-427a-8d2e-77d4f18b5e7c', '8bbeb376-8f48-43bc-8a70-31f70bf4eb64', '9ea5909c-9e5b-44b8-a452-0e1c00fa89e2', '2027-01-12 15:00:00+00', '2027-01-12 15:50:00+00', 'in_person', 'cancelled', 'assistant', '163b4990fecd46db92a6ec7fe7948bc2', '10187619015917730511', '7c12da2d-55c8-4192-bed9-43988cb3e900 1799766000000', NULL, false, 2, NULL, NULL, NULL, '2027-01-07 15:05:05.585+00');
+INSERT INTO public.attempts VALUES ('Uk1ssxpzwWZo0k0a3yi1Ac65ro1tUQVDGM6aEc5Xhuk', 1, '2027-01-07 15:06:05.651+00');
+INSERT INTO public.attempts VALUES ('t43X0sxg7dDmcRPjTs3-2CSmmq4lIcUOtjssARVxhsw', 1, '2027-01-07 15:20:05.656+00');
+INSERT INTO public.availability VALUES ('8bbeb376-8f48-43bc-8a70-31f70bf4eb64', '[{"end": "14:00", "start": "09:00", "weekday": 1}, {"end": "20:00", "start": "16:00", "weekday": 1}, {"end": "14:00", "start": "09:00", "weekday": 2}, {"end": "20:00", "start": "16:00", "weekday": 2}, {"end": "14:00", "start": "09:00", "weekday": 3}, {"end": "20:00", "start": "16:00", "weekday": 3}, {"end": "14:00", "start": "09:00", "weekday": 4}, {"end": "20:00", "start": "16:00", "weekday": 4}, {"end": "14:00", "start": "09:00", "weekday": 5}, {"end": "20:00", "start": "16:00", "weekday": 5}]', 50, 10, 2, 30);
+INSERT INTO public.availability VALUES ('338a4923-dfec-4930-b35f-f7200b2676d9', '[{"end": "14:00", "start": "09:00", "weekday": 1}, {"end": "20:00", "start": "16:00", "weekday": 1}, {"end": "14:00", "start": "09:00", "weekday": 2}, {"end": "20:00", "start": "16:00", "weekday": 2}, {"end": "14:00", "start": "09:00", "weekday": 3}, {"end": "20:00", "start": "16:00", "weekday": 3}, {"end": "14:00", "start": "09:00", "weekday": 4}, {"end": "20:00", "start": "16:00", "weekday": 4}, {"end": "14:00", "start": "09:00", "weekday": 5}, {"end": "20:00", "start": "16:00", "weekday": 5}]', 50, 10, 2, 30);
+INSERT INTO public.calendar_connections VALUES ('8bbeb376-8f48-43bc-8a70-31f70bf4eb64', 'primary', 'connected', '10187619015917730511', 'agenda1@example.com', 'A_bEoCGXvqCg4lyY.bEIYyUYOked9haM2FraldQ.wBKJZwWsnZ4guhMCMghc2ZUrt-LLGBfJrzcGsDyr9WJ2Z8W8mOMD', 'eyJhY2NvdW50IjoiYWdlbmRhMUBleGFtcGxlLmNvbSIsInN5bmNFcmEiOjAsInZlcnNpb24iOjN9', '2027-01-07 15:05:05.199+00', '2027-01-07 15:08:43.939+00', NULL);
+INSERT INTO public.calendar_connections VALUES ('338a4923-dfec-4930-b35f-f7200b2676d9', 'primary', 'expired', '11851802980453279496', 'agenda2@example.com', 'blTihVMw4Vtg6HE7.6uBKW-CrY3rhiB8vnjiyZQ.cE-FU2Stcq6HycM4mYVCYverDOzoytdoWJc2s-PIINttYqi99XYL', 'eyJhY2NvdW50IjoiYWdlbmRhMkBleGFtcGxlLmNvbSIsInN5bmNFcmEiOjAsInZlcnNpb24iOjF9', '2027-01-07 15:05:05.196+00', '2027-01-07 15:09:40.896+00', NULL);
+INSERT INTO public.calendar_tasks OVERRIDING SYSTEM VALUE VALUES (1, '338a4923-dfec-4930-b35f-f7200b2676d9', '11851802980453279496', '2a86e8129a5341f68bec3c7a6f4087e2', 'delete', NULL, '2027-01-07 15:05:16.482+00', 1);
+INSERT INTO public.conversations VALUES ('bdfc838e-3be5-4e23-b2e2-9356d2809519', '8bbeb376-8f48-43bc-8a70-31f70bf4eb64', '4e825fbd-eb0b-46fa-b6db-816e510cf591', '100200300400500', NULL, false, '{"goal": null, "about": null, "asked": null, "misses": 0, "askedAt": 1799244003625, "namedIn": null, "offered": null, "noticeAt": 1799244003029, "question": null, "cancelled": null}', '2027-01-07 15:00:05.016+00', '2027-01-06 14:00:03.705+00', '2027-01-07 15:00:05.016+00');
+INSERT INTO public.conversations VALUES ('e57b7a87-ea18-49e1-b176-9aaa27e9fa7e', '338a4923-dfec-4930-b35f-f7200b2676d9', '348cf205-fa0a-4b41-87b1-b2cc7cbfbe18', '100200300400500', NULL, false, '{"goal": null, "about": null, "asked": null, "misses": 0, "askedAt": 1799244004131, "namedIn": null, "offered": null, "noticeAt": 1799244003804, "question": null, "cancelled": null}', '2027-01-07 15:05:05.452+00', '2027-01-06 14:00:04.23+00', '2027-01-07 15:05:05.452+00');
+INSERT INTO public.conversations VALUES ('1da6ef81-c41c-4692-aee2-dd1ee94ddd43', '8bbeb376-8f48-43bc-8a70-31f70bf4eb64', '9ea5909c-9e5b-44b8-a452-0e1c00fa89e2', '100200300400500', 'requested', true, '{"goal": null, "about": null, "asked": null, "misses": 0, "askedAt": 1799244004669, "namedIn": null, "offered": null, "noticeAt": 1799244004307, "question": null, "cancelled": null}', '2027-01-07 15:05:05.585+00', '2027-01-07 15:05:05.326+00', '2027-01-07 15:05:05.585+00');
+INSERT INTO public.devices VALUES ('ExponentPushToken[phone-1]', '8bbeb376-8f48-43bc-8a70-31f70bf4eb64', '0df9bb81-1a63-469a-8b9b-c68a76e2a7bb', '2027-01-06 14:00:01.407+00');
+INSERT INTO public.devices VALUES ('ExponentPushToken[phone-2]', '338a4923-dfec-4930-b35f-f7200b2676d9', '55d0da79-c2de-4f0d-a04c-663101dff90a', '2027-01-06 14:00:02.027+00');
+INSERT INTO public.entitlements VALUES ('8bbeb376-8f48-43bc-8a70-31f70bf4eb64', 'yearly', '2028-01-06 14:00:01.827+00', NULL);
+INSERT INTO public.entitlements VALUES ('338a4923-dfec-4930-b35f-f7200b2676d9', 'monthly', '2027-01-20 14:00:02.136+00', '2027-01-20 14:00:02.136+00');
+INSERT INTO public.erasures VALUES ('9b0c009d-a672-487e-a6fd-267c2866ed7a', 'VRS9YEgtfLgr6xdtNliK61TKpie-maYZHg9oG3hpEOQ', '2027-01-06 14:00:02.734+00', '2027-01-06 14:00:02.985+00');
+INSERT INTO public.inbound OVERRIDING SYSTEM VALUE VALUES ('6cd92417-847d-46fa-a8cb-084eff918e87', 21, '2e843b6f-c632-4fe8-825b-3012096ae053', 'wamid.NTIxNTUwMDAwMDAwMyA5Y2Q1LTQwZGMwYzg4MGYzMw==', 'text', 'hola', NULL, NULL, '2027-01-07 15:05:05+00', '2027-01-07 15:05:05.229+00', true, NULL, 0);
 INSERT INTO public.installation VALUES (true, 'sandbox');
-INSERT INTO public.kysely_migration VALUES ('001-installation', '2027-01-06T08:18:32.622Z');
-INSERT INTO public.kysely_migration VALUES ('002-accounts', '2027-01-06T08:18:32.663Z');
-INSERT INTO public.kysely_migration VALUES ('003-conversations', '2027-01-06T08:18:32.718Z');
-INSERT INTO public.kysely_migration VALUES ('004-scheduling', '2027-01-06T08:18:32.786Z');
+INSERT INTO public.kysely_migration VALUES ('001-installation', '2027-01-06T08:31:50.843Z');
+INSERT INTO public.kysely_migration VALUES ('002-accounts', '2027-01-06T08:31:50.990Z');
+INSERT INTO public.kysely_migration VALUES ('003-conversations', '2027-01-06T08:31:51.159Z');
+INSERT INTO public.kysely_migration VALUES ('004-scheduling', '2027-01-06T08:31:51.347Z');
 INSERT INTO public.kysely_migration_lock VALUES ('migration_lock', 0);
-INSERT INTO public.marketing_consents OVERRIDING SYSTEM VALUE VALUES (1, 'bbab7b6f-7144-4e0b-893e-ba375c327320', 'profesional1@example.com', '4906a60effe15c8f3754343129a37c3b3bc21da62634d6bbd75ab46fc1069ea1', true, 'settings', '2027-01', '2027-01-06 14:00:01.511+00');
-INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('c0eda959-2991-42ea-8ba6-15c04b68f2de', 12, '78d1ad9e-7209-484b-b365-529a0be4ef03', 'assistant', 'text', '*Psic. Ana Torres*
+INSERT INTO public.marketing_consents OVERRIDING SYSTEM VALUE VALUES (1, '8bbeb376-8f48-43bc-8a70-31f70bf4eb64', 'profesional1@example.com', '4906a60effe15c8f3754343129a37c3b3bc21da62634d6bbd75ab46fc1069ea1', true, 'settings', '2027-01', '2027-01-06 14:00:02.163+00');
+INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('ea1711f6-9b2d-4f1c-93b7-730f36d2290b', 12, 'bdfc838e-3be5-4e23-b2e2-9356d2809519', 'assistant', 'text', '*Psic. Ana Torres*
 Gracias, María Muñoz.
 
 Tengo libre:
@@ -375,19 +376,19 @@ Tengo libre:
 4. Lunes 11 de enero, 4:00 p.m.
 5. Martes 12 de enero, 9:00 a.m.
 
-Elige uno o escribe su número. Si ninguno te queda, dime qué día u hora prefieres.', 'wamid.NTIxNTUwMDAwMDAwMyBhZTAxLWE5NmZhYTJmYjVmZA==', 'delivered', NULL, '2027-01-06 14:00:02.152+00');
-INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('17c4dba8-c852-4cd3-a562-17dca1705cb2', 13, '78d1ad9e-7209-484b-b365-529a0be4ef03', 'patient', 'text', 'el jueves en la tarde NE5RUA5G', 'wamid.NTIxNTUwMDAwMDAwMyBhZWJiLTE0MmRmZDM2NTMwYg==', NULL, NULL, '2027-01-06 14:00:02.192+00');
-INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('9a324c2f-f6ac-4d5c-9a69-e533808080e3', 7, '78d1ad9e-7209-484b-b365-529a0be4ef03', 'patient', 'text', 'Hola, quiero agendar una cita. Código: NE5RUA5G', 'wamid.NTIxNTUwMDAwMDAwMyBhMjI5LTk1MWY2OTkxZTEzZg==', NULL, NULL, '2027-01-06 14:00:02.005+00');
-INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('383ee0b4-3d25-476a-a349-03555aafe843', 8, '78d1ad9e-7209-484b-b365-529a0be4ef03', 'assistant', 'text', 'Hola, soy el asistente automático de Psic. Ana Torres. Te ayudo a agendar, cambiar o cancelar tu cita a cualquier hora.
+Elige uno o escribe su número. Si ninguno te queda, dime qué día u hora prefieres.', 'wamid.NTIxNTUwMDAwMDAwMyA5YWFhLWI0MjY3MGRhY2FjMA==', 'delivered', NULL, '2027-01-06 14:00:03.219+00');
+INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('80fc09cc-3b7c-4931-9e20-ccc5468d4249', 13, 'bdfc838e-3be5-4e23-b2e2-9356d2809519', 'patient', 'text', 'el jueves en la tarde 59QGVD24', 'wamid.NTIxNTUwMDAwMDAwMyBhOTM1LTg3NDUwZTI5ZmZiNA==', NULL, NULL, '2027-01-06 14:00:03.303+00');
+INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('b6f936d4-1af9-4daa-9b6c-341d62461756', 7, 'bdfc838e-3be5-4e23-b2e2-9356d2809519', 'patient', 'text', 'Hola, quiero agendar una cita. Código: 59QGVD24', 'wamid.NTIxNTUwMDAwMDAwMyBhYzk0LWJkODZjZDc1YTdiOA==', NULL, NULL, '2027-01-06 14:00:03.01+00');
+INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('bc643733-8477-4251-a487-19893f8fc7b1', 8, 'bdfc838e-3be5-4e23-b2e2-9356d2809519', 'assistant', 'text', 'Hola, soy el asistente automático de Psic. Ana Torres. Te ayudo a agendar, cambiar o cancelar tu cita a cualquier hora.
 
-*Aviso de privacidad.* El consultorio, con domicilio en Av. Reforma 10, CDMX, usará tu nombre, teléfono, citas y mensajes (pueden revelar datos sensibles de salud) solo para agendar y enviarte recordatorios por WhatsApp. Escribe BAJA para no recibirlos o MIS DATOS para tus derechos ARCO. Aviso completo: http://127.0.0.1:4000/aviso/NE5RUA5G
+*Aviso de privacidad.* El consultorio, con domicilio en Av. Reforma 10, CDMX, usará tu nombre, teléfono, citas y mensajes (pueden revelar datos sensibles de salud) solo para agendar y enviarte recordatorios por WhatsApp. Escribe BAJA para no recibirlos o MIS DATOS para tus derechos ARCO. Aviso completo: http://127.0.0.1:4000/aviso/59QGVD24
 
-¿Aceptas?', 'wamid.NTIxNTUwMDAwMDAwMyBhMTJjLTBhMDFmNzA1MzBhMw==', 'delivered', NULL, '2027-01-06 14:00:02.021+00');
-INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('3c265897-cbb8-4a74-ac51-19ef22804d5e', 9, '78d1ad9e-7209-484b-b365-529a0be4ef03', 'patient', 'text', 'Acepto', 'wamid.NTIxNTUwMDAwMDAwMyBiMGM3LWU3ODIxOWFiYjJiMw==', NULL, NULL, '2027-01-06 14:00:02.072+00');
-INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('baff15d4-0ce5-401b-8c5c-5ef8ba6da71e', 10, '78d1ad9e-7209-484b-b365-529a0be4ef03', 'assistant', 'text', '*Psic. Ana Torres*
-¿A nombre de quién agendo? Escribe el nombre y apellido.', 'wamid.NTIxNTUwMDAwMDAwMyBiZWY4LWIwODQwMzEwY2QyOQ==', 'delivered', NULL, '2027-01-06 14:00:02.086+00');
-INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('c673c1f7-b042-40d4-8689-94c67b9b3580', 11, '78d1ad9e-7209-484b-b365-529a0be4ef03', 'patient', 'text', 'María Muñoz', 'wamid.NTIxNTUwMDAwMDAwMyBiMmZmLTk2NTZmYzM3Yzk4NQ==', NULL, NULL, '2027-01-06 14:00:02.135+00');
-INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('064fd737-b1b4-4058-96b2-309d94dd32d9', 14, '78d1ad9e-7209-484b-b365-529a0be4ef03', 'assistant', 'text', '*Psic. Ana Torres*
+¿Aceptas?', 'wamid.NTIxNTUwMDAwMDAwMyA5M2ZiLWVkYzc3MmY4NjE2YQ==', 'delivered', NULL, '2027-01-06 14:00:03.037+00');
+INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('280840e2-4fe7-4279-ba19-a1066b86fbb7', 9, 'bdfc838e-3be5-4e23-b2e2-9356d2809519', 'patient', 'text', 'Acepto', 'wamid.NTIxNTUwMDAwMDAwMyBhOTQzLTNjMGY3ZmU0ZDEwYw==', NULL, NULL, '2027-01-06 14:00:03.104+00');
+INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('2e5369a2-1608-411f-bfa8-5b0e52bbe683', 10, 'bdfc838e-3be5-4e23-b2e2-9356d2809519', 'assistant', 'text', '*Psic. Ana Torres*
+¿A nombre de quién agendo? Escribe el nombre y apellido.', 'wamid.NTIxNTUwMDAwMDAwMyBiNGI2LTQ1Y2ZhOTUwYTY5Ng==', 'delivered', NULL, '2027-01-06 14:00:03.12+00');
+INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('1cd8af22-fd7b-486d-a04a-82d1dfdd1e9b', 11, 'bdfc838e-3be5-4e23-b2e2-9356d2809519', 'patient', 'text', 'María Muñoz', 'wamid.NTIxNTUwMDAwMDAwMyBhYzg4LTg3YjQ5ZTE1MDI5MQ==', NULL, NULL, '2027-01-06 14:00:03.19+00');
+INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('a769d5c4-9b16-436b-a74d-5a3d9608c12f', 14, 'bdfc838e-3be5-4e23-b2e2-9356d2809519', 'assistant', 'text', '*Psic. Ana Torres*
 Tengo libre:
 1. Jueves 7 de enero, 12:00 p.m.
 2. Jueves 7 de enero, 1:00 p.m.
@@ -395,14 +396,14 @@ Tengo libre:
 4. Jueves 7 de enero, 5:00 p.m.
 5. Jueves 7 de enero, 7:00 p.m.
 
-Elige uno o escribe su número. Si ninguno te queda, dime qué día u hora prefieres.', 'wamid.NTIxNTUwMDAwMDAwMyBhM2FmLWE1MDdhNTQ0YjFkNA==', 'delivered', NULL, '2027-01-06 14:00:02.225+00');
-INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('cc3d68e2-4a7d-4610-9c84-011da342543b', 15, '78d1ad9e-7209-484b-b365-529a0be4ef03', 'patient', 'text', 'Jue 7, 12:00 p.m.', 'wamid.NTIxNTUwMDAwMDAwMyA5OGE2LWFkYWNjY2RjODZjNA==', NULL, NULL, '2027-01-06 14:00:02.278+00');
-INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('e425b407-b32a-4561-a6ba-862b88c3e63c', 16, '78d1ad9e-7209-484b-b365-529a0be4ef03', 'assistant', 'text', 'Tu cita con Psic. Ana Torres quedó agendada para el jueves 7 de enero a las 12:00 p.m.
+Elige uno o escribe su número. Si ninguno te queda, dime qué día u hora prefieres.', 'wamid.NTIxNTUwMDAwMDAwMyA5YTM5LWI3MDVjMDU2MzMzOQ==', 'delivered', NULL, '2027-01-06 14:00:03.389+00');
+INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('088f010a-b505-441d-b309-3f2ade876a3d', 15, 'bdfc838e-3be5-4e23-b2e2-9356d2809519', 'patient', 'text', 'Jue 7, 12:00 p.m.', 'wamid.NTIxNTUwMDAwMDAwMyBhYTgwLWYyZWRjZjFiYzM1Mw==', NULL, NULL, '2027-01-06 14:00:03.463+00');
+INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('9b7d4644-628a-48c8-b35c-826e060daeef', 16, 'bdfc838e-3be5-4e23-b2e2-9356d2809519', 'assistant', 'text', 'Tu cita con Psic. Ana Torres quedó agendada para el jueves 7 de enero a las 12:00 p.m.
 Modalidad: presencial, en Av. Reforma 10, CDMX
 
-Si no puedes asistir, cámbiala o cancélala aquí.', 'wamid.NTIxNTUwMDAwMDAwMyA4YzM5LWNjZjAyMTgwYzE0Ng==', 'delivered', NULL, '2027-01-06 14:00:02.31+00');
-INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('b7ceaca2-2fd1-4b90-be31-b6bc5d8b267e', 17, '78d1ad9e-7209-484b-b365-529a0be4ef03', 'patient', 'text', 'quiero una cita el lunes NE5RUA5G', 'wamid.NTIxNTUwMDAwMDAwMyBhZDM2LTVkYmIyZGMyNjRjZA==', NULL, NULL, '2027-01-06 14:00:02.427+00');
-INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('061ceeaa-9715-45ca-85ed-b577a95d959f', 18, '78d1ad9e-7209-484b-b365-529a0be4ef03', 'assistant', 'text', '*Psic. Ana Torres*
+Si no puedes asistir, cámbiala o cancélala aquí.', 'wamid.NTIxNTUwMDAwMDAwMyBhMDA0LTBlOGE3NzIwNWNhMA==', 'delivered', NULL, '2027-01-06 14:00:03.505+00');
+INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('8c9c7e7d-abd3-4180-8f3f-24912e0edfcd', 17, 'bdfc838e-3be5-4e23-b2e2-9356d2809519', 'patient', 'text', 'quiero una cita el lunes 59QGVD24', 'wamid.NTIxNTUwMDAwMDAwMyBhNTU4LWFmYzk2YjA5YWZjMA==', NULL, NULL, '2027-01-06 14:00:03.605+00');
+INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('aa259f7b-0289-49e5-a091-9e0fdf72a4c0', 18, 'bdfc838e-3be5-4e23-b2e2-9356d2809519', 'assistant', 'text', '*Psic. Ana Torres*
 Ya tienes cita el jueves 7 de enero a las 12:00 p.m. Esta sería otra más, a nombre de María Muñoz.
 
 Tengo libre:
@@ -412,23 +413,23 @@ Tengo libre:
 4. Lunes 11 de enero, 4:00 p.m.
 5. Lunes 11 de enero, 7:00 p.m.
 
-Elige uno o escribe su número. Si ninguno te queda, dime qué día u hora prefieres.', 'wamid.NTIxNTUwMDAwMDAwMyBiY2RkLTkyM2NkODRhN2NmZg==', 'delivered', NULL, '2027-01-06 14:00:02.456+00');
-INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('e5c5238a-ec99-40d9-9d6c-a8e944c9be9c', 19, '78d1ad9e-7209-484b-b365-529a0be4ef03', 'patient', 'text', 'Lun 11, 9:00 a.m.', 'wamid.NTIxNTUwMDAwMDAwMyA5Y2RiLWJmYjU4NDg5NTMwNA==', NULL, NULL, '2027-01-06 14:00:02.503+00');
-INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('ccb399f8-9878-46f7-a78f-b6792ca8c881', 20, '78d1ad9e-7209-484b-b365-529a0be4ef03', 'assistant', 'text', 'Tu cita con Psic. Ana Torres quedó agendada para el lunes 11 de enero a las 9:00 a.m.
+Elige uno o escribe su número. Si ninguno te queda, dime qué día u hora prefieres.', 'wamid.NTIxNTUwMDAwMDAwMyBiYTM3LTY3ZWUyMzYxZWRkMQ==', 'delivered', NULL, '2027-01-06 14:00:03.625+00');
+INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('28ef7175-64b9-4e1a-adb6-dce2bc547335', 19, 'bdfc838e-3be5-4e23-b2e2-9356d2809519', 'patient', 'text', 'Lun 11, 9:00 a.m.', 'wamid.NTIxNTUwMDAwMDAwMyA5NjBhLTJhNTAxYmE2ZjExOA==', NULL, NULL, '2027-01-06 14:00:03.667+00');
+INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('491709da-2f99-464c-b064-5084700e6208', 20, 'bdfc838e-3be5-4e23-b2e2-9356d2809519', 'assistant', 'text', 'Tu cita con Psic. Ana Torres quedó agendada para el lunes 11 de enero a las 9:00 a.m.
 Modalidad: presencial, en Av. Reforma 10, CDMX
 
-Si no puedes asistir, cámbiala o cancélala aquí.', 'wamid.NTIxNTUwMDAwMDAwMyA4Y2NlLTg5NWZhMWRlZGRmMA==', 'delivered', NULL, '2027-01-06 14:00:02.524+00');
-INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('083df644-062c-4b95-b3ea-497bc2276b5a', 21, '86bcdf2f-554b-4e08-92ce-eee2f9e529e5', 'patient', 'text', 'Hola, quiero agendar una cita. Código: 2G7ZKFRT', 'wamid.NTIxNTUwMDAwMDAwMyBiYjg1LTQ3MWIyZTQ2YjJiMQ==', NULL, NULL, '2027-01-06 14:00:02.583+00');
-INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('2b90951f-b169-48ae-b595-2eeea62d8e75', 22, '86bcdf2f-554b-4e08-92ce-eee2f9e529e5', 'assistant', 'text', 'Hola, soy el asistente automático de Nut. Eva Ríos. Te ayudo a agendar, cambiar o cancelar tu cita a cualquier hora.
+Si no puedes asistir, cámbiala o cancélala aquí.', 'wamid.NTIxNTUwMDAwMDAwMyA4MjA5LTY4OWVkNzAwMDQzZA==', 'delivered', NULL, '2027-01-06 14:00:03.705+00');
+INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('3aa38461-43a9-4d09-bd66-97eef31cb889', 21, 'e57b7a87-ea18-49e1-b176-9aaa27e9fa7e', 'patient', 'text', 'Hola, quiero agendar una cita. Código: W868GUYK', 'wamid.NTIxNTUwMDAwMDAwMyA5MmEwLTczOTBmZTI4ZGFmNg==', NULL, NULL, '2027-01-06 14:00:03.789+00');
+INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('52172590-77ba-4dd4-b8c0-5f95e06d4cb6', 22, 'e57b7a87-ea18-49e1-b176-9aaa27e9fa7e', 'assistant', 'text', 'Hola, soy el asistente automático de Nut. Eva Ríos. Te ayudo a agendar, cambiar o cancelar tu cita a cualquier hora.
 
-*Aviso de privacidad.* El consultorio, con domicilio en Av. Reforma 10, CDMX, usará tu nombre, teléfono, citas y mensajes (pueden revelar datos sensibles de salud) solo para agendar y enviarte recordatorios por WhatsApp. Escribe BAJA para no recibirlos o MIS DATOS para tus derechos ARCO. Aviso completo: http://127.0.0.1:4000/aviso/2G7ZKFRT
+*Aviso de privacidad.* El consultorio, con domicilio en Av. Reforma 10, CDMX, usará tu nombre, teléfono, citas y mensajes (pueden revelar datos sensibles de salud) solo para agendar y enviarte recordatorios por WhatsApp. Escribe BAJA para no recibirlos o MIS DATOS para tus derechos ARCO. Aviso completo: http://127.0.0.1:4000/aviso/W868GUYK
 
-¿Aceptas?', 'wamid.NTIxNTUwMDAwMDAwMyBiNjFiLTgwMjJkMThjYzEwZA==', 'delivered', NULL, '2027-01-06 14:00:02.603+00');
-INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('80b33096-6db3-4bab-9ada-062899d90651', 23, '86bcdf2f-554b-4e08-92ce-eee2f9e529e5', 'patient', 'text', 'Acepto', 'wamid.NTIxNTUwMDAwMDAwMyA5ZWE5LTBhZmViYmEwYmRkMg==', NULL, NULL, '2027-01-06 14:00:02.651+00');
-INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('849b46fc-1c50-4d4d-81ed-67fc5080f2d9', 24, '86bcdf2f-554b-4e08-92ce-eee2f9e529e5', 'assistant', 'text', '*Nut. Eva Ríos*
-¿A nombre de quién agendo? Escribe el nombre y apellido.', 'wamid.NTIxNTUwMDAwMDAwMyA5NDI0LWQ1Mzg5Mzg5Y2ZkYw==', 'delivered', NULL, '2027-01-06 14:00:02.664+00');
-INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('77e37a90-1e4f-462c-b0bc-e81182a18bb4', 25, '86bcdf2f-554b-4e08-92ce-eee2f9e529e5', 'patient', 'text', 'María Muñoz', 'wamid.NTIxNTUwMDAwMDAwMyBiOTYxLTE4OGQxZGNiZGVlZg==', NULL, NULL, '2027-01-06 14:00:02.701+00');
-INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('1074f740-ff36-43cd-9bda-85d18054b05a', 26, '86bcdf2f-554b-4e08-92ce-eee2f9e529e5', 'assistant', 'text', '*Nut. Eva Ríos*
+¿Aceptas?', 'wamid.NTIxNTUwMDAwMDAwMyA5YzA5LTgyMmZkNjg1Y2RmMQ==', 'delivered', NULL, '2027-01-06 14:00:03.818+00');
+INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('90248257-61aa-4cba-9445-5ff0ef8cce60', 23, 'e57b7a87-ea18-49e1-b176-9aaa27e9fa7e', 'patient', 'text', 'Acepto', 'wamid.NTIxNTUwMDAwMDAwMyA5ZDNiLTUyZjljNDVjMDNmZQ==', NULL, NULL, '2027-01-06 14:00:03.922+00');
+INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('2abb0939-ac79-425f-a5cb-61474a8853cf', 24, 'e57b7a87-ea18-49e1-b176-9aaa27e9fa7e', 'assistant', 'text', '*Nut. Eva Ríos*
+¿A nombre de quién agendo? Escribe el nombre y apellido.', 'wamid.NTIxNTUwMDAwMDAwMyA5ODU0LTI1YTUyOTYyZGQwYw==', 'delivered', NULL, '2027-01-06 14:00:03.937+00');
+INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('fd2d29a4-c696-4c0e-b4e0-56c3a692a41d', 25, 'e57b7a87-ea18-49e1-b176-9aaa27e9fa7e', 'patient', 'text', 'María Muñoz', 'wamid.NTIxNTUwMDAwMDAwMyBiYTc5LTA4YWUwNTBhMTI3MQ==', NULL, NULL, '2027-01-06 14:00:03.99+00');
+INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('47dc8118-72ed-4c9a-9d49-7c2dd854bbb0', 26, 'e57b7a87-ea18-49e1-b176-9aaa27e9fa7e', 'assistant', 'text', '*Nut. Eva Ríos*
 Gracias, María Muñoz.
 
 Tengo libre:
@@ -438,9 +439,9 @@ Tengo libre:
 4. Lunes 11 de enero, 4:00 p.m.
 5. Martes 12 de enero, 9:00 a.m.
 
-Elige uno o escribe su número. Si ninguno te queda, dime qué día u hora prefieres.', 'wamid.NTIxNTUwMDAwMDAwMyBhNWIzLTJmNGFhMjM5ZjE2Ng==', 'delivered', NULL, '2027-01-06 14:00:02.716+00');
-INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('80003e0e-cf65-487d-b7ab-b66a85ae6bd5', 27, '86bcdf2f-554b-4e08-92ce-eee2f9e529e5', 'patient', 'text', 'el miércoles 2G7ZKFRT', 'wamid.NTIxNTUwMDAwMDAwMyBhODM1LTM5NjNhMzVmOWYyNA==', NULL, NULL, '2027-01-06 14:00:02.757+00');
-INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('d140e7ba-0d62-4e1f-a4e3-53a9a82054fe', 28, '86bcdf2f-554b-4e08-92ce-eee2f9e529e5', 'assistant', 'text', '*Nut. Eva Ríos*
+Elige uno o escribe su número. Si ninguno te queda, dime qué día u hora prefieres.', 'wamid.NTIxNTUwMDAwMDAwMyBhYjI3LWY5MmIxNjdjYWFjZA==', 'delivered', NULL, '2027-01-06 14:00:04.01+00');
+INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('ee8b2db9-a99e-4b57-b240-9722fb6644ca', 27, 'e57b7a87-ea18-49e1-b176-9aaa27e9fa7e', 'patient', 'text', 'el miércoles W868GUYK', 'wamid.NTIxNTUwMDAwMDAwMyA5Zjk3LTRmMDI0MGVmMjg2MA==', NULL, NULL, '2027-01-06 14:00:04.105+00');
+INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('07b926bc-d6ab-413b-8865-4461e10becf5', 28, 'e57b7a87-ea18-49e1-b176-9aaa27e9fa7e', 'assistant', 'text', '*Nut. Eva Ríos*
 Tengo libre:
 1. Miércoles 13 de enero, 9:00 a.m.
 2. Miércoles 13 de enero, 11:00 a.m.
@@ -448,20 +449,20 @@ Tengo libre:
 4. Miércoles 13 de enero, 4:00 p.m.
 5. Miércoles 13 de enero, 7:00 p.m.
 
-Elige uno o escribe su número. Si ninguno te queda, dime qué día u hora prefieres.', 'wamid.NTIxNTUwMDAwMDAwMyA5YTc2LTc3NDdjNTk4N2M0OA==', 'delivered', NULL, '2027-01-06 14:00:02.785+00');
-INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('10bb55f1-1d01-47f5-9090-4faa67d25a00', 29, '86bcdf2f-554b-4e08-92ce-eee2f9e529e5', 'patient', 'text', 'Mié 13, 9:00 a.m.', 'wamid.NTIxNTUwMDAwMDAwMyBiMzEzLTEyZDBhMzk5ZWYyMg==', NULL, NULL, '2027-01-06 14:00:02.837+00');
-INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('34c05cfc-2f38-4728-9c75-5cff2b35c84b', 30, '86bcdf2f-554b-4e08-92ce-eee2f9e529e5', 'assistant', 'text', 'Tu cita con Nut. Eva Ríos quedó agendada para el miércoles 13 de enero a las 9:00 a.m.
+Elige uno o escribe su número. Si ninguno te queda, dime qué día u hora prefieres.', 'wamid.NTIxNTUwMDAwMDAwMyBiNTM1LThlN2RhOGVjZjRkNg==', 'delivered', NULL, '2027-01-06 14:00:04.131+00');
+INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('fae0d71a-0fd5-4cb3-9c96-d322c1c9ea97', 29, 'e57b7a87-ea18-49e1-b176-9aaa27e9fa7e', 'patient', 'text', 'Mié 13, 9:00 a.m.', 'wamid.NTIxNTUwMDAwMDAwMyA4NGZhLTYwMDc3Y2UyNTQ4Nw==', NULL, NULL, '2027-01-06 14:00:04.183+00');
+INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('c4c6eb88-05a4-4f0b-81c2-aacb9a350f61', 30, 'e57b7a87-ea18-49e1-b176-9aaa27e9fa7e', 'assistant', 'text', 'Tu cita con Nut. Eva Ríos quedó agendada para el miércoles 13 de enero a las 9:00 a.m.
 Modalidad: presencial, en Av. Reforma 10, CDMX
 
-Si no puedes asistir, cámbiala o cancélala aquí.', 'wamid.NTIxNTUwMDAwMDAwMyA4YTVlLTY5NDE2N2Y2Y2U3ZA==', 'delivered', NULL, '2027-01-06 14:00:02.868+00');
-INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('29388fe7-a1d6-4425-9a67-f82cd04d5c41', 31, 'd4d525a2-f97f-445b-bfee-39d1543432b4', 'patient', 'text', 'Hola, quiero agendar una cita. Código: NE5RUA5G', 'wamid.NTIxNTUwMDAwMDAwNCA4OWUwLTBiYjcyMzE1NTg3Ng==', NULL, NULL, '2027-01-06 14:00:02.941+00');
-INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('058054aa-d332-4ca2-8944-19518bbb4b76', 32, 'd4d525a2-f97f-445b-bfee-39d1543432b4', 'assistant', 'text', 'Hola, soy el asistente automático de Psic. Ana Torres. Te ayudo a agendar, cambiar o cancelar tu cita a cualquier hora.
+Si no puedes asistir, cámbiala o cancélala aquí.', 'wamid.NTIxNTUwMDAwMDAwMyBiZWU1LTI3YTUwN2QyNTMwNA==', 'delivered', NULL, '2027-01-06 14:00:04.23+00');
+INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('5c10fb3d-4147-414e-87d7-d716f7b8e3a3', 31, '1da6ef81-c41c-4692-aee2-dd1ee94ddd43', 'patient', 'text', 'Hola, quiero agendar una cita. Código: 59QGVD24', 'wamid.NTIxNTUwMDAwMDAwNCBhOGY4LTVkYzc2YmI1YWQzMg==', NULL, NULL, '2027-01-06 14:00:04.293+00');
+INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('1009351c-673d-4777-8ee8-d91b8c8bba3c', 32, '1da6ef81-c41c-4692-aee2-dd1ee94ddd43', 'assistant', 'text', 'Hola, soy el asistente automático de Psic. Ana Torres. Te ayudo a agendar, cambiar o cancelar tu cita a cualquier hora.
 
-*Aviso de privacidad.* El consultorio, con domicilio en Av. Reforma 10, CDMX, usará tu nombre, teléfono, citas y mensajes (pueden revelar datos sensibles de salud) solo para agendar y enviarte recordatorios por WhatsApp. Escribe BAJA para no recibirlos o MIS DATOS para tus derechos ARCO. Aviso completo: http://127.0.0.1:4000/aviso/NE5RUA5G
+*Aviso de privacidad.* El consultorio, con domicilio en Av. Reforma 10, CDMX, usará tu nombre, teléfono, citas y mensajes (pueden revelar datos sensibles de salud) solo para agendar y enviarte recordatorios por WhatsApp. Escribe BAJA para no recibirlos o MIS DATOS para tus derechos ARCO. Aviso completo: http://127.0.0.1:4000/aviso/59QGVD24
 
-¿Aceptas?', 'wamid.NTIxNTUwMDAwMDAwNCBhNGM1LTM1OGZjYmUwMGMyMg==', 'delivered', NULL, '2027-01-06 14:00:02.953+00');
-INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('09487bb7-5dd9-449b-9d32-206c19a2249c', 35, 'd4d525a2-f97f-445b-bfee-39d1543432b4', 'patient', 'text', 'Seán O''Brien', 'wamid.NTIxNTUwMDAwMDAwNCA4ODZjLWU2N2EzMjkwM2YxMg==', NULL, NULL, '2027-01-06 14:00:03.039+00');
-INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('236b01a8-d5f5-4d63-8dff-ad1525ad2826', 36, 'd4d525a2-f97f-445b-bfee-39d1543432b4', 'assistant', 'text', '*Psic. Ana Torres*
+¿Aceptas?', 'wamid.NTIxNTUwMDAwMDAwNCBhMWNmLWEyNTIwODk0Y2FlNg==', 'delivered', NULL, '2027-01-06 14:00:04.317+00');
+INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('9f3249f0-740e-474d-ab7b-c87f83295e17', 35, '1da6ef81-c41c-4692-aee2-dd1ee94ddd43', 'patient', 'text', 'Seán O''Brien', 'wamid.NTIxNTUwMDAwMDAwNCBhOGI3LTM4YjI2NGUyZjlkYw==', NULL, NULL, '2027-01-06 14:00:04.53+00');
+INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('40ee284f-a993-4a83-8018-0c7c864d709c', 36, '1da6ef81-c41c-4692-aee2-dd1ee94ddd43', 'assistant', 'text', '*Psic. Ana Torres*
 Gracias, Seán O''Brien.
 
 Tengo libre:
@@ -471,17 +472,14 @@ Tengo libre:
 4. Lunes 11 de enero, 4:00 p.m.
 5. Martes 12 de enero, 9:00 a.m.
 
-Elige uno o escribe su número. Si ninguno te queda, dime qué día u hora prefieres.', 'wamid.NTIxNTUwMDAwMDAwNCA5MDcyLWY3Mzg4NTdiMzQ1ZQ==', 'delivered', NULL, '2027-01-06 14:00:03.06+00');
-INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('097fcdf9-b61c-4d4e-b93a-9052007fb842', 39, 'd4d525a2-f97f-445b-bfee-39d1543432b4', 'patient', 'text', 'Mar 12, 9:00 a.m.', 'wamid.NTIxNTUwMDAwMDAwNCBiMjJkLTEyMDliNDk1M2NkNg==', NULL, NULL, '2027-01-06 14:00:03.186+00');
-INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('05a9d1cf-3516-4f36-aac7-a37a6b0bc3e5', 40, 'd4d525a2-f97f-445b-bfee-39d1543432b4', 'assistant', 'text', 'Tu cita con Psic. Ana Torres quedó agendada para el martes 12 de enero a las 9:00 a.m.
-Modalidad: presencial, en Av. Reforma 10, CDMX
-
-Si no puedes asistir, cámbiala o cancélala aquí.', 'wamid.NTIxNTUwMDAwMDAwNCBhNGZmLTM0MDNjMTE2NjBhNw==', 'delivered', NULL, '2027-01-06 14:00:03.21+00');
-INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('e9bd05ec-383e-4f20-b318-5d36b352740c', 33, 'd4d525a2-f97f-445b-bfee-39d1543432b4', 'patient', 'text', 'Acepto', 'wamid.NTIxNTUwMDAwMDAwNCBiOGY3LWYyNDRlZDhjYjIzYw==', NULL, NULL, '2027-01-06 14:00:02.992+00');
-INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('1c04d07e-44fb-4488-a7be-7c1e4b593019', 34, 'd4d525a2-f97f-445b-bfee-39d1543432b4', 'assistant', 'text', '*Psic. Ana Torres*
-¿A nombre de quién agendo? Escribe el nombre y apellido.', 'wamid.NTIxNTUwMDAwMDAwNCA5NzdmLTFlOWMwMzk4ZGZhZA==', 'delivered', NULL, '2027-01-06 14:00:03.004+00');
-INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('8a9e4a8a-cd54-4012-b7fd-ffa80e0b321d', 37, 'd4d525a2-f97f-445b-bfee-39d1543432b4', 'patient', 'text', 'el martes NE5RUA5G', 'wamid.NTIxNTUwMDAwMDAwNCA5NTQ1LWNhYTllNGQ5NTkxMQ==', NULL, NULL, '2027-01-06 14:00:03.122+00');
-INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('fec4c032-1824-4227-9ffe-fd6bf32a7ad4', 38, 'd4d525a2-f97f-445b-bfee-39d1543432b4', 'assistant', 'text', '*Psic. Ana Torres*
+Elige uno o escribe su número. Si ninguno te queda, dime qué día u hora prefieres.', 'wamid.NTIxNTUwMDAwMDAwNCA4ZTM0LTA5MTY5ZTY2YzA5Mg==', 'delivered', NULL, '2027-01-06 14:00:04.561+00');
+INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('805820de-364a-4128-96b9-1bad0670859c', 42, '1da6ef81-c41c-4692-aee2-dd1ee94ddd43', 'patient', 'text', 'quiero hablar con una persona', 'wamid.NTIxNTUwMDAwMDAwNCBhNmQwLWZhOTg3NzRlNjQ5YQ==', NULL, NULL, '2027-01-07 15:05:05.297+00');
+INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('438755c3-97de-41bf-a63a-bb0dd608b3e1', 43, '1da6ef81-c41c-4692-aee2-dd1ee94ddd43', 'assistant', 'text', 'Ya le avisé a Psic. Ana Torres, quien te responderá por aquí en cuanto pueda.', 'wamid.NTIxNTUwMDAwMDAwNCA4MjcwLTk5ZTFlMjgyZGNiMg==', 'delivered', NULL, '2027-01-07 15:05:05.326+00');
+INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('07168b47-7af4-4f66-b107-c4c75d67172c', 33, '1da6ef81-c41c-4692-aee2-dd1ee94ddd43', 'patient', 'text', 'Acepto', 'wamid.NTIxNTUwMDAwMDAwNCBiM2M4LWFiZGMxMmUyODhkMg==', NULL, NULL, '2027-01-06 14:00:04.418+00');
+INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('50b9086f-0c0e-42cd-a250-3cef898aea2d', 34, '1da6ef81-c41c-4692-aee2-dd1ee94ddd43', 'assistant', 'text', '*Psic. Ana Torres*
+¿A nombre de quién agendo? Escribe el nombre y apellido.', 'wamid.NTIxNTUwMDAwMDAwNCBhZGQ4LTkzMGZjYzZmOTczNw==', 'delivered', NULL, '2027-01-06 14:00:04.461+00');
+INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('52057670-5747-4bb5-b43e-9985219ad73d', 37, '1da6ef81-c41c-4692-aee2-dd1ee94ddd43', 'patient', 'text', 'el martes 59QGVD24', 'wamid.NTIxNTUwMDAwMDAwNCA5YmQzLTg3MWNhNDQ5NzljYg==', NULL, NULL, '2027-01-06 14:00:04.641+00');
+INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('b810857c-c921-4324-9514-f81ecbc87038', 38, '1da6ef81-c41c-4692-aee2-dd1ee94ddd43', 'assistant', 'text', '*Psic. Ana Torres*
 Tengo libre:
 1. Martes 12 de enero, 9:00 a.m.
 2. Martes 12 de enero, 11:00 a.m.
@@ -489,65 +487,68 @@ Tengo libre:
 4. Martes 12 de enero, 4:00 p.m.
 5. Martes 12 de enero, 7:00 p.m.
 
-Elige uno o escribe su número. Si ninguno te queda, dime qué día u hora prefieres.', 'wamid.NTIxNTUwMDAwMDAwNCA4OTMwLWJkZTI5MWM1MDZjMA==', 'delivered', NULL, '2027-01-06 14:00:03.148+00');
-INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('2e96cc08-87ba-4c5b-b32a-e5a2d0fc4a55', 41, '78d1ad9e-7209-484b-b365-529a0be4ef03', 'assistant', 'text', 'Te recordamos tu cita con Psic. Ana Torres el jueves 7 de enero a las 12:00 p.m.
+Elige uno o escribe su número. Si ninguno te queda, dime qué día u hora prefieres.', 'wamid.NTIxNTUwMDAwMDAwNCBiOTVjLWZjYTg1MjRhMDI3Mw==', 'delivered', NULL, '2027-01-06 14:00:04.669+00');
+INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('7c12da2d-55c8-4192-bed9-43988cb3e900', 39, '1da6ef81-c41c-4692-aee2-dd1ee94ddd43', 'patient', 'text', 'Mar 12, 9:00 a.m.', 'wamid.NTIxNTUwMDAwMDAwNCBiNzc4LWMyNTFkOGRkZWFmYQ==', NULL, NULL, '2027-01-06 14:00:04.746+00');
+INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('1d0c1609-ee4c-4dc7-9509-3ab17b9d3682', 40, '1da6ef81-c41c-4692-aee2-dd1ee94ddd43', 'assistant', 'text', 'Tu cita con Psic. Ana Torres quedó agendada para el martes 12 de enero a las 9:00 a.m.
 Modalidad: presencial, en Av. Reforma 10, CDMX
 
-¿Nos confirmas tu asistencia? Toca un botón, o responde CONFIRMO o CANCELAR.', 'wamid.NTIxNTUwMDAwMDAwMyA5ZTY1LWY0NjcyZTJmMDZkMw==', 'delivered', NULL, '2027-01-07 15:00:03.413+00');
-INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('11ea3b90-1e8d-4399-950a-5d6b6c149776', 42, 'd4d525a2-f97f-445b-bfee-39d1543432b4', 'patient', 'text', 'quiero hablar con una persona', 'wamid.NTIxNTUwMDAwMDAwNCBiMDYxLWUxOGI4MTk1YzZmMg==', NULL, NULL, '2027-01-07 15:05:03.624+00');
-INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('0db7564a-d8ad-4393-8af2-2e52c601cc15', 43, 'd4d525a2-f97f-445b-bfee-39d1543432b4', 'assistant', 'text', 'Ya le avisé a Psic. Ana Torres, quien te responderá por aquí en cuanto pueda.', 'wamid.NTIxNTUwMDAwMDAwNCA5ODMxLWVhMDI5MWFjYTVlYg==', 'delivered', NULL, '2027-01-07 15:05:03.638+00');
-INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('1fb246e4-3fcf-4966-8d2b-8eac7c78a9d4', 44, '86bcdf2f-554b-4e08-92ce-eee2f9e529e5', 'assistant', 'text', 'Tu cita con Nut. Eva Ríos del miércoles 13 de enero a las 9:00 a.m. fue cancelada. Si necesitas otro horario, puedes pedirlo aquí.', 'wamid.NTIxNTUwMDAwMDAwMyA5YWM3LWM3Mjk1MGZmNmQ1OA==', 'delivered', NULL, '2027-01-07 15:05:03.708+00');
-INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('f427c62f-881b-469b-b60a-527641b38fec', 45, 'd4d525a2-f97f-445b-bfee-39d1543432b4', 'assistant', 'text', 'Tu cita con Psic. Ana Torres del martes 12 de enero a las 9:00 a.m. fue cancelada. Si necesitas otro horario, puedes pedirlo aquí.', NULL, 'failed', NULL, '2027-01-07 15:05:03.794+00');
-INSERT INTO public.one_time_tokens VALUES ('420881f6ef440c0bfaa6f803862559eb8f62e94fe8ae6345279869d333f0d1d5', 'calendar_consent', 'bbab7b6f-7144-4e0b-893e-ba375c327320', '2027-01-07 15:35:03.828+00');
-INSERT INTO public.outbox OVERRIDING SYSTEM VALUE VALUES ('f427c62f-881b-469b-b60a-527641b38fec', 25, '95746aaf-09cc-40ef-a209-763d28d3a8fe', 'bbab7b6f-7144-4e0b-893e-ba375c327320', 'd4d525a2-f97f-445b-bfee-39d1543432b4', 'b30cb346-b425-45d0-8326-b057cdc65ed1', 'notice', '{"text": "Tu cita con Psic. Ana Torres del martes 12 de enero a las 9:00 a.m. fue cancelada. Si necesitas otro horario, puedes pedirlo aquí.", "options": [{"id": "NE5RUA5G:book:b30cb346-b425-45d0-8326-b057cdc65ed1:1799766000000", "title": "Agendar cita"}], "asTemplate": {"values": {"when": "martes 12 de enero a las 9:00 a.m.", "place": "presencial, en Av. Reforma 10, CDMX", "practice": "Psic. Ana Torres"}, "payloads": ["NE5RUA5G:book:b30cb346-b425-45d0-8326-b057cdc65ed1:1799766000000"], "template": "cancelled"}}', 'failed', 1, 0, false, false, '2027-01-07 15:07:03.814+00', NULL, '2027-01-07 15:05:03.794+00');
-INSERT INTO public.patients VALUES ('8bf93fd1-9ab6-4d29-aa2c-fbbd27a2439c', 'bbab7b6f-7144-4e0b-893e-ba375c327320', '0c3d1bb3-91dc-4a20-81c4-898296a34ebe', 'María Muñoz', 'maria munoz', '2027-01-06 14:00:02.086+00', '{"noticeUrl": "http://127.0.0.1:4000/aviso/NE5RUA5G", "acceptedWith": {"text": "Acepto", "messageId": "3c265897-cbb8-4a74-ac51-19ef22804d5e", "waMessageId": "wamid.NTIxNTUwMDAwMDAwMyBiMGM3LWU3ODIxOWFiYjJiMw=="}, "noticeSentAt": "2027-01-06T14:00:02.016Z", "noticeVersion": "2027-01"}', false, false, '2027-01-06 14:00:02.021+00');
-INSERT INTO public.patients VALUES ('b128a9d1-5b8c-4631-9be4-18800f536fe1', '1af06208-05c7-41f4-8c67-88b01f894a94', '0c3d1bb3-91dc-4a20-81c4-898296a34ebe', 'María Muñoz', 'maria munoz', '2027-01-06 14:00:02.664+00', '{"noticeUrl": "http://127.0.0.1:4000/aviso/2G7ZKFRT", "acceptedWith": {"text": "Acepto", "messageId": "80b33096-6db3-4bab-9ada-062899d90651", "waMessageId": "wamid.NTIxNTUwMDAwMDAwMyA5ZWE5LTBhZmViYmEwYmRkMg=="}, "noticeSentAt": "2027-01-06T14:00:02.597Z", "noticeVersion": "2027-01"}', false, false, '2027-01-06 14:00:02.603+00');
-INSERT INTO public.patients VALUES ('1bb0454f-4db6-42c4-919f-454f40382747', 'bbab7b6f-7144-4e0b-893e-ba375c327320', '95746aaf-09cc-40ef-a209-763d28d3a8fe', 'Seán O''Brien', 'sean o''brien', '2027-01-06 14:00:03.004+00', '{"noticeUrl": "http://127.0.0.1:4000/aviso/NE5RUA5G", "acceptedWith": {"text": "Acepto", "messageId": "e9bd05ec-383e-4f20-b318-5d36b352740c", "waMessageId": "wamid.NTIxNTUwMDAwMDAwNCBiOGY3LWYyNDRlZDhjYjIzYw=="}, "noticeSentAt": "2027-01-06T14:00:02.950Z", "noticeVersion": "2027-01"}', false, false, '2027-01-06 14:00:02.953+00');
-INSERT INTO public.persons VALUES ('0c3d1bb3-91dc-4a20-81c4-898296a34ebe', '+525500000003', '5215500000003', 'MX.14080254981890509711', '100200300400500', '2027-01-07 15:05:03+00', '2027-01-07 15:05:15.591+00');
-INSERT INTO public.persons VALUES ('95746aaf-09cc-40ef-a209-763d28d3a8fe', '+525500000004', '5215500000004', 'MX.9529990203086540784', '100200300400500', '2027-01-07 15:05:03+00', '2027-01-07 15:05:15.638+00');
-INSERT INTO public.professionals VALUES ('1af06208-05c7-41f4-8c67-88b01f894a94', 'profesional2@example.com', false, '$argon2id$v=19$m=19456,t=2,p=1$41D2l6CD+0GA0fo1/IqDtQ$atlRTE0sBPW/tBkL03wTq4if0VwGiYzqFCzzAXd4K6M', NULL, 'Nut. Eva Ríos', 'psychology', 'Av. Reforma 10, CDMX', '{in_person}', 'America/Mexico_City', NULL, NULL, NULL, '2G7ZKFRT', '{24,2}', true, false, NULL, '2027-01-06 14:00:01.336+00');
-INSERT INTO public.professionals VALUES ('bbab7b6f-7144-4e0b-893e-ba375c327320', 'profesional1@example.com', false, '$argon2id$v=19$m=19456,t=2,p=1$xnglL/mzUVp2zS5cIuEdxA$3rlnJ+1Yz//pZeEkDFs/sFmr7pzgWNIgXp+nE/F7OY8', NULL, 'Psic. Ana Torres', 'psychology', 'Av. Reforma 10, CDMX', '{in_person}', 'America/Mexico_City', NULL, NULL, NULL, 'NE5RUA5G', '{24,2}', true, true, '2027-01-06 14:00:01.511+00', '2027-01-06 14:00:00.676+00');
-INSERT INTO public.push_tickets VALUES ('7afafa5b-2b4d-4bfc-aeda-6626aaa08774', 'bbab7b6f-7144-4e0b-893e-ba375c327320', 'ExponentPushToken[phone-1]', '2027-01-07 15:05:03.657+00');
-INSERT INTO public.reminders OVERRIDING SYSTEM VALUE VALUES (2, '8a164884-551b-444d-a4ca-320c61644a90', 'bbab7b6f-7144-4e0b-893e-ba375c327320', '2027-01-07 18:00:00+00', '2027-01-07 16:00:00+00', 'pending', NULL, NULL, NULL);
-INSERT INTO public.reminders OVERRIDING SYSTEM VALUE VALUES (3, 'f02bb72c-bb7b-4190-a42f-3de317db734e', 'bbab7b6f-7144-4e0b-893e-ba375c327320', '2027-01-11 15:00:00+00', '2027-01-10 15:00:00+00', 'pending', NULL, NULL, NULL);
-INSERT INTO public.reminders OVERRIDING SYSTEM VALUE VALUES (4, 'f02bb72c-bb7b-4190-a42f-3de317db734e', 'bbab7b6f-7144-4e0b-893e-ba375c327320', '2027-01-11 15:00:00+00', '2027-01-11 13:00:00+00', 'pending', NULL, NULL, NULL);
-INSERT INTO public.reminders OVERRIDING SYSTEM VALUE VALUES (1, '8a164884-551b-444d-a4ca-320c61644a90', 'bbab7b6f-7144-4e0b-893e-ba375c327320', '2027-01-07 18:00:00+00', '2027-01-06 18:00:00+00', 'sent', NULL, '2e96cc08-87ba-4c5b-b32a-e5a2d0fc4a55', '2027-01-07 15:00:03.499+00');
-INSERT INTO public.reminders OVERRIDING SYSTEM VALUE VALUES (5, '91633c6e-9061-4831-a023-5c95f070beaa', '1af06208-05c7-41f4-8c67-88b01f894a94', '2027-01-13 15:00:00+00', '2027-01-12 15:00:00+00', 'skipped', 'cancelled', NULL, NULL);
-INSERT INTO public.reminders OVERRIDING SYSTEM VALUE VALUES (6, '91633c6e-9061-4831-a023-5c95f070beaa', '1af06208-05c7-41f4-8c67-88b01f894a94', '2027-01-13 15:00:00+00', '2027-01-13 13:00:00+00', 'skipped', 'cancelled', NULL, NULL);
-INSERT INTO public.reminders OVERRIDING SYSTEM VALUE VALUES (7, 'b30cb346-b425-45d0-8326-b057cdc65ed1', 'bbab7b6f-7144-4e0b-893e-ba375c327320', '2027-01-12 15:00:00+00', '2027-01-11 15:00:00+00', 'skipped', 'cancelled', NULL, NULL);
-INSERT INTO public.reminders OVERRIDING SYSTEM VALUE VALUES (8, 'b30cb346-b425-45d0-8326-b057cdc65ed1', 'bbab7b6f-7144-4e0b-893e-ba375c327320', '2027-01-12 15:00:00+00', '2027-01-12 13:00:00+00', 'skipped', 'cancelled', NULL, NULL);
-INSERT INTO public.seen_messages VALUES ('yjKOMNbHM6-i9BOmaVccOSwLMWbv88saOEBH_Fmc9hM', '2027-01-06 14:00:01.533+00');
-INSERT INTO public.seen_messages VALUES ('lJPw0UhReNr8-SJL1flEXLNqtO8i-9q7F-qyyDKrbBc', '2027-01-06 14:00:01.833+00');
-INSERT INTO public.seen_messages VALUES ('Q2YwVqi26mcSCQR3nbhCZgQEBRBBUIQBqKdCk5Jv-gQ', '2027-01-06 14:00:01.92+00');
-INSERT INTO public.seen_messages VALUES ('NmrpBJCEuOsXgq--p82ffPAHMZNPLXRDURBBsoIY71o', '2027-01-06 14:00:02.005+00');
-INSERT INTO public.seen_messages VALUES ('_KmSFUjEYFlBy1u1LncPhpGIx4Bo_wMf-rdiVYjVWJM', '2027-01-06 14:00:02.072+00');
-INSERT INTO public.seen_messages VALUES ('GpYLj6OGsKLaffXYhQNR0RVRNEV9ebyNUaQ-TrqLS60', '2027-01-06 14:00:02.135+00');
-INSERT INTO public.seen_messages VALUES ('xckRN8rL7T5YBlA3KLxikwYvobAaZdgmlL3LbVY6e4I', '2027-01-06 14:00:02.192+00');
-INSERT INTO public.seen_messages VALUES ('zWVWQJiafu2E8rHgoYQtg-zoKXszvKzID5iTWs8TUa0', '2027-01-06 14:00:02.278+00');
-INSERT INTO public.seen_messages VALUES ('_HE2-yiQJNua4pxpEzfFHwaKMIqeb_jKFHeIIt7i-ZE', '2027-01-06 14:00:02.427+00');
-INSERT INTO public.seen_messages VALUES ('wRZMkKJAQvNOyeBuY5Kw3ZQHQq_l_gnsXhDB3_JzDqU', '2027-01-06 14:00:02.503+00');
-INSERT INTO public.seen_messages VALUES ('r-h8qeB0rivEK6ynPWLhJv6s9sgBvA61fZ3xWKiEogY', '2027-01-06 14:00:02.583+00');
-INSERT INTO public.seen_messages VALUES ('p-b3b80F5bUCFCSwltCVrjXHxwZS3ITDsMIBbzku-X0', '2027-01-06 14:00:02.651+00');
-INSERT INTO public.seen_messages VALUES ('ufFykomXgcqdJARFpOPh2YiGRvaAE3yRnymQfK2wSRo', '2027-01-06 14:00:02.701+00');
-INSERT INTO public.seen_messages VALUES ('RT8iZdBm0wJD484ZbR9jeAasmSAVaUv6WMlb6LgzFJE', '2027-01-06 14:00:02.757+00');
-INSERT INTO public.seen_messages VALUES ('R5X1kQ6u2_PrRc7m6Ogbi-QoLzDTEFX3kFd7dqYarv0', '2027-01-06 14:00:02.837+00');
-INSERT INTO public.seen_messages VALUES ('v3GLiDQ7YQWyBvFR2lX7CHlWM7GpJwUmDcZomwY2LTc', '2027-01-06 14:00:02.941+00');
-INSERT INTO public.seen_messages VALUES ('luAiLTOcvhJqzgRlBidLaAw1JGFv0DA5tPjdqiUBCFc', '2027-01-06 14:00:02.992+00');
-INSERT INTO public.seen_messages VALUES ('Rnw0xlcUeSbQBoijUkPo-DtodRvzD2tkK6bKshvav-E', '2027-01-06 14:00:03.039+00');
-INSERT INTO public.seen_messages VALUES ('-LBOQGUT960pSvCM-1p3qnEUk3ycJoDTjAMg8tak_8M', '2027-01-06 14:00:03.122+00');
-INSERT INTO public.seen_messages VALUES ('-F2rD0WerVMhhQL_rijLMrGTqoayEhSG9wnC5tEhSZk', '2027-01-06 14:00:03.186+00');
-INSERT INTO public.seen_messages VALUES ('JD3O0SdLpy94VYdcWB1_mz-PBAs0e1nwrplc37dPLIQ', '2027-01-07 15:05:03.574+00');
-INSERT INTO public.seen_messages VALUES ('vGn0fvGT8-n6wu2GcGQMmDbRwkEINQBTa0tvwW6tIXs', '2027-01-07 15:05:03.624+00');
-INSERT INTO public.send_pace VALUES ('100200300400500', 1799334303724.889, 1799334303838.7778, 0);
-INSERT INTO public.sessions VALUES ('73f04e6f-a938-4b57-b0c2-8ad0169b664f', '1af06208-05c7-41f4-8c67-88b01f894a94', '5fcf9c548a360183267996379f2a684e724011fd9087da8930c682f9140381ab', '2027-01-07 15:05:03.703+00');
-INSERT INTO public.sessions VALUES ('372186d7-5014-47f6-ac06-d7820a921366', 'bbab7b6f-7144-4e0b-893e-ba375c327320', '7cf8476803e7c90d8ea6216c2cf9b0f3dff867c07c2b06bdbef490a5b5f56562', '2027-01-07 15:05:03.791+00');
-INSERT INTO public.timers VALUES ('upkeep', 'all', '2027-01-07 16:00:03.322+00');
-INSERT INTO public.timers VALUES ('practices', '1af06208-05c7-41f4-8c67-88b01f894a94', '2027-01-07 15:08:32.637+00');
-INSERT INTO public.timers VALUES ('turns', '0c3d1bb3-91dc-4a20-81c4-898296a34ebe', '2027-01-08 15:05:03.574+00');
-INSERT INTO public.timers VALUES ('receipts', 'bbab7b6f-7144-4e0b-893e-ba375c327320', '2027-01-07 15:20:03.657+00');
-INSERT INTO public.timers VALUES ('alerts', '1af06208-05c7-41f4-8c67-88b01f894a94', '2027-01-07 15:05:06.228+00');
-INSERT INTO public.timers VALUES ('practices', 'bbab7b6f-7144-4e0b-893e-ba375c327320', '2027-01-07 15:09:22.035+00');
-INSERT INTO public.timers VALUES ('alerts', 'bbab7b6f-7144-4e0b-893e-ba375c327320', '2027-01-07 15:05:06.08+00');
+Si no puedes asistir, cámbiala o cancélala aquí.', 'wamid.NTIxNTUwMDAwMDAwNCA5MjllLTBiOGM0Mjc5OTMzNA==', 'delivered', NULL, '2027-01-06 14:00:04.77+00');
+INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('354509c4-62f8-44ca-a2e3-9e3bf097502c', 41, 'bdfc838e-3be5-4e23-b2e2-9356d2809519', 'assistant', 'text', 'Te recordamos tu cita con Psic. Ana Torres el jueves 7 de enero a las 12:00 p.m.
+Modalidad: presencial, en Av. Reforma 10, CDMX
+
+¿Nos confirmas tu asistencia? Toca un botón, o responde CONFIRMO o CANCELAR.', 'wamid.NTIxNTUwMDAwMDAwMyA5NmE5LTQ4ODhjNTcwYTJiMQ==', 'delivered', NULL, '2027-01-07 15:00:05.016+00');
+INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('f5ceee26-eb1b-47c8-b9eb-af2a08a9fbb9', 45, '1da6ef81-c41c-4692-aee2-dd1ee94ddd43', 'assistant', 'text', 'Tu cita con Psic. Ana Torres del martes 12 de enero a las 9:00 a.m. fue cancelada. Si necesitas otro horario, puedes pedirlo aquí.', NULL, 'failed', NULL, '2027-01-07 15:05:05.585+00');
+INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('0b524f2b-89ad-4e77-9903-13248ce90f2e', 44, 'e57b7a87-ea18-49e1-b176-9aaa27e9fa7e', 'assistant', 'text', 'Tu cita con Nut. Eva Ríos del miércoles 13 de enero a las 9:00 a.m. fue cancelada. Si necesitas otro horario, puedes pedirlo aquí.', 'wamid.NTIxNTUwMDAwMDAwMyA4ODQyLTBmZDBlMjE5Y2VhYg==', 'delivered', NULL, '2027-01-07 15:05:05.452+00');
+INSERT INTO public.one_time_tokens VALUES ('1fa29206fbd510069311bc5266f64d3a994429a393fcf0028606b1eb7cd7fb1a', 'calendar_consent', '8bbeb376-8f48-43bc-8a70-31f70bf4eb64', '2027-01-07 15:35:05.632+00');
+INSERT INTO public.outbox OVERRIDING SYSTEM VALUE VALUES ('f5ceee26-eb1b-47c8-b9eb-af2a08a9fbb9', 25, 'cd5684c7-6dcf-4ed6-a6b0-794266e27c64', '8bbeb376-8f48-43bc-8a70-31f70bf4eb64', '1da6ef81-c41c-4692-aee2-dd1ee94ddd43', 'cc925a01-de15-427a-8d2e-77d4f18b5e7c', 'notice', '{"text": "Tu cita con Psic. Ana Torres del martes 12 de enero a las 9:00 a.m. fue cancelada. Si necesitas otro horario, puedes pedirlo aquí.", "options": [{"id": "59QGVD24:book:cc925a01-de15-427a-8d2e-77d4f18b5e7c:1799766000000", "title": "Agendar cita"}], "asTemplate": {"values": {"when": "martes 12 de enero a las 9:00 a.m.", "place": "presencial, en Av. Reforma 10, CDMX", "practice": "Psic. Ana Torres"}, "payloads": ["59QGVD24:book:cc925a01-de15-427a-8d2e-77d4f18b5e7c:1799766000000"], "template": "cancelled"}}', 'failed', 1, 0, false, false, '2027-01-07 15:07:05.642+00', '2027-01-12 15:00:00+00', '2027-01-07 15:05:05.585+00');
+INSERT INTO public.patients VALUES ('4e825fbd-eb0b-46fa-b6db-816e510cf591', '8bbeb376-8f48-43bc-8a70-31f70bf4eb64', '2e843b6f-c632-4fe8-825b-3012096ae053', 'María Muñoz', 'maria munoz', '2027-01-06 14:00:03.12+00', '{"noticeUrl": "http://127.0.0.1:4000/aviso/59QGVD24", "acceptedWith": {"text": "Acepto", "messageId": "280840e2-4fe7-4279-ba19-a1066b86fbb7", "waMessageId": "wamid.NTIxNTUwMDAwMDAwMyBhOTQzLTNjMGY3ZmU0ZDEwYw=="}, "noticeSentAt": "2027-01-06T14:00:03.029Z", "noticeVersion": "2027-01"}', false, false, '2027-01-06 14:00:03.037+00');
+INSERT INTO public.patients VALUES ('348cf205-fa0a-4b41-87b1-b2cc7cbfbe18', '338a4923-dfec-4930-b35f-f7200b2676d9', '2e843b6f-c632-4fe8-825b-3012096ae053', 'María Muñoz', 'maria munoz', '2027-01-06 14:00:03.937+00', '{"noticeUrl": "http://127.0.0.1:4000/aviso/W868GUYK", "acceptedWith": {"text": "Acepto", "messageId": "90248257-61aa-4cba-9445-5ff0ef8cce60", "waMessageId": "wamid.NTIxNTUwMDAwMDAwMyA5ZDNiLTUyZjljNDVjMDNmZQ=="}, "noticeSentAt": "2027-01-06T14:00:03.804Z", "noticeVersion": "2027-01"}', false, false, '2027-01-06 14:00:03.818+00');
+INSERT INTO public.patients VALUES ('9ea5909c-9e5b-44b8-a452-0e1c00fa89e2', '8bbeb376-8f48-43bc-8a70-31f70bf4eb64', 'cd5684c7-6dcf-4ed6-a6b0-794266e27c64', 'Seán O''Brien', 'sean o''brien', '2027-01-06 14:00:04.461+00', '{"noticeUrl": "http://127.0.0.1:4000/aviso/59QGVD24", "acceptedWith": {"text": "Acepto", "messageId": "07168b47-7af4-4f66-b107-c4c75d67172c", "waMessageId": "wamid.NTIxNTUwMDAwMDAwNCBiM2M4LWFiZGMxMmUyODhkMg=="}, "noticeSentAt": "2027-01-06T14:00:04.307Z", "noticeVersion": "2027-01"}', false, false, '2027-01-06 14:00:04.317+00');
+INSERT INTO public.persons VALUES ('2e843b6f-c632-4fe8-825b-3012096ae053', '+525500000003', '5215500000003', 'MX.14080254981890509711', '100200300400500', '2027-01-07 15:05:05+00', '2027-01-07 15:05:17.243+00');
+INSERT INTO public.persons VALUES ('cd5684c7-6dcf-4ed6-a6b0-794266e27c64', '+525500000004', '5215500000004', 'MX.9529990203086540784', '100200300400500', '2027-01-07 15:05:05+00', '2027-01-07 15:05:17.326+00');
+INSERT INTO public.professionals VALUES ('338a4923-dfec-4930-b35f-f7200b2676d9', 'profesional2@example.com', false, '$argon2id$v=19$m=19456,t=2,p=1$24vYl+P27JXJDu9I4AndzQ$AxPvdQZ0EDuXlDIQtfaMu9lAG4r+GvjWl60txhEVKu0', NULL, 'Nut. Eva Ríos', 'psychology', 'Av. Reforma 10, CDMX', '{in_person}', 'America/Mexico_City', NULL, NULL, NULL, 'W868GUYK', '{24,2}', true, false, NULL, '2027-01-06 14:00:02.01+00');
+INSERT INTO public.professionals VALUES ('8bbeb376-8f48-43bc-8a70-31f70bf4eb64', 'profesional1@example.com', false, '$argon2id$v=19$m=19456,t=2,p=1$CSTaA6PItnS65BaukPCvGQ$0gBeqDB27yGHn5zBtm9ZPJfBU5xWgM3vJMAMKKDN2w8', NULL, 'Psic. Ana Torres', 'psychology', 'Av. Reforma 10, CDMX', '{in_person}', 'America/Mexico_City', NULL, NULL, NULL, '59QGVD24', '{24,2}', true, true, '2027-01-06 14:00:02.163+00', '2027-01-06 14:00:01.373+00');
+INSERT INTO public.push_tickets VALUES ('b7d7ae0d-a070-4cb8-9bdd-198c90968742', '8bbeb376-8f48-43bc-8a70-31f70bf4eb64', 'ExponentPushToken[phone-1]', '2027-01-07 15:05:05.351+00');
+INSERT INTO public.reminders OVERRIDING SYSTEM VALUE VALUES (2, '1d705d76-ff20-426f-b33e-29682b508633', '8bbeb376-8f48-43bc-8a70-31f70bf4eb64', '2027-01-07 18:00:00+00', '2027-01-07 16:00:00+00', 'pending', NULL, NULL, NULL);
+INSERT INTO public.reminders OVERRIDING SYSTEM VALUE VALUES (3, '862939b9-6d22-45fe-8f2d-23147bcfa5cf', '8bbeb376-8f48-43bc-8a70-31f70bf4eb64', '2027-01-11 15:00:00+00', '2027-01-10 15:00:00+00', 'pending', NULL, NULL, NULL);
+INSERT INTO public.reminders OVERRIDING SYSTEM VALUE VALUES (4, '862939b9-6d22-45fe-8f2d-23147bcfa5cf', '8bbeb376-8f48-43bc-8a70-31f70bf4eb64', '2027-01-11 15:00:00+00', '2027-01-11 13:00:00+00', 'pending', NULL, NULL, NULL);
+INSERT INTO public.reminders OVERRIDING SYSTEM VALUE VALUES (1, '1d705d76-ff20-426f-b33e-29682b508633', '8bbeb376-8f48-43bc-8a70-31f70bf4eb64', '2027-01-07 18:00:00+00', '2027-01-06 18:00:00+00', 'sent', NULL, '354509c4-62f8-44ca-a2e3-9e3bf097502c', '2027-01-07 15:00:05.1+00');
+INSERT INTO public.reminders OVERRIDING SYSTEM VALUE VALUES (5, 'eb7c5e76-c6e2-4646-8768-4457a03d4e89', '338a4923-dfec-4930-b35f-f7200b2676d9', '2027-01-13 15:00:00+00', '2027-01-12 15:00:00+00', 'skipped', 'cancelled', NULL, NULL);
+INSERT INTO public.reminders OVERRIDING SYSTEM VALUE VALUES (6, 'eb7c5e76-c6e2-4646-8768-4457a03d4e89', '338a4923-dfec-4930-b35f-f7200b2676d9', '2027-01-13 15:00:00+00', '2027-01-13 13:00:00+00', 'skipped', 'cancelled', NULL, NULL);
+INSERT INTO public.reminders OVERRIDING SYSTEM VALUE VALUES (7, 'cc925a01-de15-427a-8d2e-77d4f18b5e7c', '8bbeb376-8f48-43bc-8a70-31f70bf4eb64', '2027-01-12 15:00:00+00', '2027-01-11 15:00:00+00', 'skipped', 'cancelled', NULL, NULL);
+INSERT INTO public.reminders OVERRIDING SYSTEM VALUE VALUES (8, 'cc925a01-de15-427a-8d2e-77d4f18b5e7c', '8bbeb376-8f48-43bc-8a70-31f70bf4eb64', '2027-01-12 15:00:00+00', '2027-01-12 13:00:00+00', 'skipped', 'cancelled', NULL, NULL);
+INSERT INTO public.seen_messages VALUES ('CXdgUtCRCicK7dRbxpfnMLNC3gijlBveHDpLhcI8ZJI', '2027-01-06 14:00:02.18+00');
+INSERT INTO public.seen_messages VALUES ('ghVHiB4NTKWMrJFtb_nARKPnucDjhtDyK9-X6lNl95A', '2027-01-06 14:00:02.703+00');
+INSERT INTO public.seen_messages VALUES ('93xBPs-UXHwh-3dC3una9MvvMiykgFNEyG85U3nrWqw', '2027-01-06 14:00:02.845+00');
+INSERT INTO public.seen_messages VALUES ('0FtcPhSomYam2kKRCLfDL-lFXkYtuUOQJ9G0THRs8Fk', '2027-01-06 14:00:03.01+00');
+INSERT INTO public.seen_messages VALUES ('G5KhaCON2bMbCCy-yH13VjhdDSQA1HKel2MlK604aYs', '2027-01-06 14:00:03.104+00');
+INSERT INTO public.seen_messages VALUES ('_a7X05BiUv1s-uS94OFbpIQ2C7C1UaDaw5IE9xl6dTs', '2027-01-06 14:00:03.19+00');
+INSERT INTO public.seen_messages VALUES ('IKhF8z8hYRywmUreJwnrVB4u-uw7b5d7ItlbRoGof8g', '2027-01-06 14:00:03.303+00');
+INSERT INTO public.seen_messages VALUES ('JE7FT5hFkJ-PppO6qVlOPGCV17ON6YBL8IUNe0zdl3A', '2027-01-06 14:00:03.463+00');
+INSERT INTO public.seen_messages VALUES ('7ufLVRM_CaArkimCBqNECkuDVgg43k8fgyjEoEbGL5w', '2027-01-06 14:00:03.605+00');
+INSERT INTO public.seen_messages VALUES ('ekJBlF7oNQSNCbkbOOeYu5PXCevWFnWReUO4AK_6fJg', '2027-01-06 14:00:03.667+00');
+INSERT INTO public.seen_messages VALUES ('UHdri9OsHOtmPSBkcYGr7tmctHWoHiHChucj5ZaFsM4', '2027-01-06 14:00:03.789+00');
+INSERT INTO public.seen_messages VALUES ('Q9Q2BfMPQUh4aFRrBPuI5QaFi8VYngVfHbYtReg5ChY', '2027-01-06 14:00:03.922+00');
+INSERT INTO public.seen_messages VALUES ('Z24cM3IGQRf0L8FxVaepF1YBWLkgMglmyqrJB5SiYt4', '2027-01-06 14:00:03.99+00');
+INSERT INTO public.seen_messages VALUES ('MzpM7C8v9AzDta7rbzhylLgJnl-sFK6guqPDQgevy5A', '2027-01-06 14:00:04.105+00');
+INSERT INTO public.seen_messages VALUES ('urpHWWTKVuP8wKK7uNTrnK8FzhRQHqDSunaKsC-iAzM', '2027-01-06 14:00:04.183+00');
+INSERT INTO public.seen_messages VALUES ('MPu9pH8W2OXtNhL9BsW8hJDJLAMdJ1BERX5R0f2IX10', '2027-01-06 14:00:04.293+00');
+INSERT INTO public.seen_messages VALUES ('tjp1S9EnXVRo1OD0Pm677x4MzVWb3pGZNbt8Nnvm41A', '2027-01-06 14:00:04.418+00');
+INSERT INTO public.seen_messages VALUES ('ekeOBDiQuNeS-e-297qZBLJj8lweftCXC4yMN85mDmE', '2027-01-06 14:00:04.53+00');
+INSERT INTO public.seen_messages VALUES ('JZ-rzTufaa-i9B6iIH_WzQgFs6_yFRethFL63J2EQt4', '2027-01-06 14:00:04.641+00');
+INSERT INTO public.seen_messages VALUES ('3RHmmZQvNzJWgAaHWd9cTHKh-_EDY1vGfQ3Y0CBIxMg', '2027-01-06 14:00:04.746+00');
+INSERT INTO public.seen_messages VALUES ('ZcwhTU-Koi4P-CxJ6pbj8EfZ_VB6epsara4fTG-S-z0', '2027-01-07 15:05:05.229+00');
+INSERT INTO public.seen_messages VALUES ('Jlneprp6xDBCupX-Inzi4gWbWVUhHac_Tg0C3wFsMUk', '2027-01-07 15:05:05.297+00');
+INSERT INTO public.send_pace VALUES ('100200300400500', 1799334305552.889, 1799334305666.7778, 0);
+INSERT INTO public.sessions VALUES ('55d0da79-c2de-4f0d-a04c-663101dff90a', '338a4923-dfec-4930-b35f-f7200b2676d9', '1f766f5488f9b18d074b157008357dbb46d4b29838737b28063fddd21a714540', '2027-01-07 15:05:05.44+00');
+INSERT INTO public.sessions VALUES ('0df9bb81-1a63-469a-8b9b-c68a76e2a7bb', '8bbeb376-8f48-43bc-8a70-31f70bf4eb64', '3b1c72ea42a1c9511bcd129f6b88095b288767b4f061ab6490f1da17ad196f47', '2027-01-07 15:05:05.573+00');
+INSERT INTO public.timers VALUES ('upkeep', 'all', '2027-01-07 16:00:04.954+00');
+INSERT INTO public.timers VALUES ('practices', '338a4923-dfec-4930-b35f-f7200b2676d9', '2027-01-07 15:09:40.896+00');
+INSERT INTO public.timers VALUES ('turns', '2e843b6f-c632-4fe8-825b-3012096ae053', '2027-01-08 15:05:05.229+00');
+INSERT INTO public.timers VALUES ('receipts', '8bbeb376-8f48-43bc-8a70-31f70bf4eb64', '2027-01-07 15:20:05.351+00');
+INSERT INTO public.timers VALUES ('alerts', '338a4923-dfec-4930-b35f-f7200b2676d9', '2027-01-07 15:05:07.964+00');
+INSERT INTO public.timers VALUES ('practices', '8bbeb376-8f48-43bc-8a70-31f70bf4eb64', '2027-01-07 15:08:43.939+00');
+INSERT INTO public.timers VALUES ('alerts', '8bbeb376-8f48-43bc-8a70-31f70bf4eb64', '2027-01-07 15:05:08.13+00');
 SELECT pg_catalog.setval('public.alerts_id_seq', 6, true);
 SELECT pg_catalog.setval('public.calendar_tasks_id_seq', 2, true);
 SELECT pg_catalog.setval('public.inbound_seq_seq', 22, true);
