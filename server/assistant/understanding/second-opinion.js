@@ -1,6 +1,6 @@
 import { classify } from './classifier/classifier.js';
 import { findPersonNames } from './name.js';
-import { has, hide, reach, without } from './text/phrases.js';
+import { consistsOf, has, hide, reach, without } from './text/phrases.js';
 
 // The probability at which the classifier escalates, by how much the rules had found.
 const EMERGENCY_OVER = { nothing: 0.22, clinical: 0.33, weak: 0.4, firm: 0.5, handedOver: 0.6 };
@@ -80,12 +80,18 @@ function suggestion(odds, ruled, expecting) {
 	return likeliest === 'answer' ? undefined : { intent: HARMLESS_STAND_IN[likeliest] ?? likeliest };
 }
 
+/** A request for a time in which the rules explain every word leaves nothing to escalate. */
+function isPlainRequest({ intent }, tokens, { wanted, mentions }) {
+	const asksForTime = wanted.length > 0 && (intent === 'book' || intent === 'reschedule');
+	return asksForTime && consistsOf(['plainRequest'], hide(tokens, mentions, '<time>'));
+}
+
 /**
  * Lets the classifier escalate what the rules found, or offer a harmless intent where they found
  * little or something unlikely. It never lowers a health verdict.
  */
-export function withSecondOpinion(ruled, { tokens, expecting }) {
-	if (ruled.intent === 'emergency') return ruled;
+export function withSecondOpinion(ruled, { tokens, time, expecting }) {
+	if (ruled.intent === 'emergency' || isPlainRequest(ruled, tokens, time)) return ruled;
 	const nameless = hide(tokens, findPersonNames(tokens));
 	const meant = without('figureOfSpeech', without('kindOfVisit', nameless));
 	if (meant.every(({ forms }) => !forms.length)) return ruled;

@@ -47,38 +47,46 @@ export function reach(name, tokens, at) {
 	return at < 0 ? at : longestEnd(stateOfList(name), tokens, at);
 }
 
-const finders = new Map();
+const findersByKey = new Map();
+const findersByArray = new WeakMap();
 
 function buildFinder(names) {
-	const placesByForm = new Map();
 	const lists = names.map(stateOfList);
+	const placesByForm = new Map();
 	lists.forEach((state, place) => {
-		for (const form of openersOf(state))
+		for (const form of openersOf(state)) {
 			placesByForm.set(form, [...(placesByForm.get(form) ?? []), place]);
+		}
 	});
+	const canOpen = new Uint8Array(Math.max(...placesByForm.keys()) + 1);
+	for (const form of placesByForm.keys()) canOpen[form] = 1;
+
 	return (tokens, start) => {
-		let best;
+		let best = -1;
+		let end = start;
 		for (const form of tokens[start].forms) {
-			const places = placesByForm.get(form);
-			if (!places) continue;
-			for (const place of places) {
-				const end = longestEnd(lists[place], tokens, start);
-				const isBetter = best
-					? end > best.end || (end === best.end && place < best.place)
-					: end > start;
-				if (isBetter) best = { place, end };
+			if (form >= canOpen.length || !canOpen[form]) continue;
+			for (const place of placesByForm.get(form)) {
+				const reached = longestEnd(lists[place], tokens, start);
+				if (reached < end || (reached === end && place > best)) continue;
+				best = place;
+				end = reached;
 			}
 		}
-		return best && { list: names[best.place], start, end: best.end };
+		return best < 0 ? undefined : { list: names[best], start, end };
 	};
 }
 
 /**
- * A function giving the longest match of these lists at a token, where the earlier list wins a tie.
- * It tries only the lists that the token's word can open.
+ * A function giving the longest match at a token, of one list or of an array of them, where the
+ * earlier list wins a tie. It tries only the lists that the token's word can open.
  */
 export function finderOf(names) {
-	const key = names.length === 1 ? names[0] : names.join();
-	if (!finders.has(key)) finders.set(key, buildFinder(names));
-	return finders.get(key);
+	const isOne = typeof names === 'string';
+	const known = isOne ? findersByKey.get(names) : findersByArray.get(names);
+	if (known) return known;
+	const key = String(names);
+	if (!findersByKey.has(key)) findersByKey.set(key, buildFinder([names].flat()));
+	if (!isOne) findersByArray.set(names, findersByKey.get(key));
+	return findersByKey.get(key);
 }

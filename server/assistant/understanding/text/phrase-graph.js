@@ -1,3 +1,4 @@
+import { idOfForm } from './forms.js';
 import { parsePhrase } from './phrase-syntax.js';
 import { entriesOf } from './vocabulary.js';
 
@@ -22,7 +23,7 @@ function join(items, from, to) {
 	let step = from;
 	items.forEach((item, index) => {
 		const next = index === items.length - 1 ? to : newStep();
-		if (item.type === 'word') step.words.push([item.form, next]);
+		if (item.type === 'word') step.words.push([idOfForm(item.form), next]);
 		else if (item.type === 'either') item.options.forEach((option) => join(option, step, next));
 		else step.moves.push({ type: item.type, item, to: next, inner: null, after: null });
 		step = next;

@@ -1,3 +1,4 @@
+import { idOfForm } from './forms.js';
 import { finderOf, reach } from './matcher.js';
 
 export { reach };
@@ -15,12 +16,13 @@ export function scan(names, tokens) {
 }
 
 export function find(name, tokens) {
-	return scan([name], tokens);
+	return scan(name, tokens);
 }
 
 export function has(name, tokens) {
-	const matchAt = finderOf([name]);
-	return tokens.some((_, at) => matchAt(tokens, at));
+	const matchAt = finderOf(name);
+	for (let at = 0; at < tokens.length; at++) if (matchAt(tokens, at)) return true;
+	return false;
 }
 
 export function opensWith(name, tokens) {
@@ -29,8 +31,9 @@ export function opensWith(name, tokens) {
 
 /** The tokens that no phrase of these lists covers. */
 export function uncovered(names, tokens) {
-	const hidden = hide(tokens, scan(names, tokens));
-	return tokens.filter((token, at) => hidden[at] === token);
+	const spans = scan(names, tokens);
+	const gaps = [...spans, { start: tokens.length }];
+	return gaps.flatMap(({ start }, index) => tokens.slice(spans[index - 1]?.end ?? 0, start));
 }
 
 export function consistsOf(names, tokens) {
@@ -40,9 +43,10 @@ export function consistsOf(names, tokens) {
 /** The same tokens with the given spans hidden from later searches, or left with one `form`. */
 export function hide(tokens, spans, form) {
 	if (!spans.length) return tokens;
+	const forms = form ? [idOfForm(form)] : [];
 	const result = [...tokens];
 	for (const { start, end } of spans) {
-		for (let at = start; at < end; at++) result[at] = { ...tokens[at], forms: form ? [form] : [] };
+		for (let at = start; at < end; at++) result[at] = { ...tokens[at], forms };
 	}
 	return result;
 }

@@ -1,3 +1,4 @@
+import { idOfForm } from './forms.js';
 import { once } from './once.js';
 import { entriesOf, tableOf, vocabularyForms } from './vocabulary.js';
 
@@ -35,7 +36,7 @@ const dictionary = once(() => {
 	const wordBySound = new Map();
 	const stemBySound = new Map();
 	for (const form of vocabularyForms()) {
-		if (form.startsWith('*')) continue;
+		if (/^[*\d]/.test(form)) continue;
 		const [bySound, letters] = form.endsWith('*')
 			? [stemBySound, form.slice(0, -1)]
 			: [wordBySound, form];
@@ -46,12 +47,11 @@ const dictionary = once(() => {
 	return { wordBySound, stemBySound, everydayBySound, shorthand: tableOf('shorthandTable') };
 });
 
-/** The word itself and each `stem*` and `*ending` of the vocabulary that it fits. */
-export function formsOf(word) {
+/** The word itself and each `stem*` and `*ending` that it fits, where the vocabulary has them. */
+function knownForms(word) {
 	const known = vocabularyForms();
-	const forms = [word];
-	if (word.length > LONGEST_WORD) return forms;
-	for (let size = 3; size <= word.length; size++) {
+	const forms = known.has(word) ? [word] : [];
+	for (let size = 3; size <= word.length && word.length <= LONGEST_WORD; size++) {
 		const stem = `${word.slice(0, size)}*`;
 		const ending = `*${word.slice(-size)}`;
 		if (known.has(stem)) forms.push(stem);
@@ -60,8 +60,21 @@ export function formsOf(word) {
 	return forms;
 }
 
+// Only the vocabulary's own words are remembered, so this cannot grow without end.
+const formsByWord = new Map();
+
+/** The forms by which phrases can match a word. Every word has at least one. */
+export function formsOf(word) {
+	let forms = formsByWord.get(word);
+	if (forms) return forms;
+	const known = knownForms(word);
+	forms = (known.length ? known : ['<unknown>']).map(idOfForm);
+	if (known[0] === word) formsByWord.set(word, forms);
+	return forms;
+}
+
 export function isKnown(word) {
-	return vocabularyForms().has(word) || formsOf(word).length > 1;
+	return vocabularyForms().has(word) || knownForms(word).length > 0;
 }
 
 function byStemSound(sound) {

@@ -1,3 +1,4 @@
+import { idOfForm } from './forms.js';
 import { compoundAt, numberForms, valueOf } from './numbers.js';
 import { once } from './once.js';
 import { fold, formsOf, respell } from './spelling.js';
@@ -26,11 +27,11 @@ const labelWords = once(() => new Set(entriesOf('label')));
 function wordsOf({ date, clock, meridiem, ordinal, digits, letters, dash }) {
 	const figures = (text) => text.match(/\d+/g).map(Number);
 	if (date === '1/2') return [{ word: 'media' }];
-	if (date) return [{ word: date, figures: figures(date), forms: ['<date>'] }];
-	if (clock) return [{ word: clock, figures: figures(clock), forms: ['<clock>'] }];
+	if (date) return [{ word: date, figures: figures(date), kind: '<date>' }];
+	if (clock) return [{ word: clock, figures: figures(clock), kind: '<clock>' }];
 	if (meridiem) return [{ word: `${fold(meridiem[0])}m` }];
 	if (dash) return [{ word: 'a' }];
-	if (!letters) return [{ word: ordinal ?? digits, isOrdinal: Boolean(ordinal) }];
+	if (!letters) return [{ word: ordinal ?? digits, kind: ordinal && '<ordinal>' }];
 	const typed = fold(letters).replace(/['’]/g, '');
 	return respell(typed.replace(/(.)\1{2,}/g, '$1$1'))
 		.split(' ')
@@ -74,14 +75,22 @@ export function tokenize(text) {
 	const words = split(text);
 	const tokens = [];
 	for (let at = 0; at < words.length;) {
-		const { word, clause, forms, isOrdinal } = words[at];
+		const { word, typed, source, from, to, clause, figures, isDotted, kind } = words[at];
 		const { value, size } = compoundAt(words, at) ?? { value: valueOf(word), size: 1 };
 		const kinds = value === undefined ? [] : numberForms(value);
+		if (kind) kinds.push(kind);
 		tokens.push({
-			...words[at],
+			word,
+			typed,
+			source,
+			from,
+			to,
+			clause,
+			figures,
+			isDotted,
 			opensClause: clause !== tokens.at(-1)?.clause,
 			value,
-			forms: forms ?? [...formsOf(word), ...kinds, ...(isOrdinal ? ['<ordinal>'] : [])],
+			forms: kinds.length ? [...formsOf(word), ...kinds.map(idOfForm)] : formsOf(word),
 		});
 		at += size;
 	}

@@ -44,5 +44,5 @@ export const vocabularyForms = once(() => {
 		.filter((name) => !isTable(name) && name !== 'personName')
 		.flatMap(entriesOf);
 	const words = phrases.join(' ').replace(/@\w+|<\w+>/g, '');
-	return new Set(words.match(/[a-zñ*]+/g));
+	return new Set(words.match(/[a-zñ0-9*]+/g));
 });

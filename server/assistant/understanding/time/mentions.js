@@ -8,6 +8,7 @@ const MEANINGS = { ...DAY_MEANINGS, ...HOUR_MEANINGS };
 const LISTS = ['notATime', ...Object.keys(MEANINGS)];
 const MONTH_LISTS = ['wholeMonth', 'earlyMonth', 'midMonth', 'lateMonth'];
 const FURTHEST_MONTH = 4;
+const LAST_DATE = 31;
 const WEEKS_NEAR = 5;
 const LATEST_BARE_HOUR = 12;
 
@@ -38,7 +39,7 @@ function bareNumbers(mentions, tokens, context) {
 				known.date &&
 				tokens[at].opensClause &&
 				at < known.start &&
-				tokens[at - 1]?.forms.includes('<day>');
+				tokens[at - 1]?.value <= LAST_DATE;
 			const start = isListed ? at - 1 : at - 2;
 			if (start < floor || (!isListed && reach('priorNumber', tokens, start) !== at)) break;
 			found.unshift(mention(list, tokens, { start, end: start + 1 }, context));

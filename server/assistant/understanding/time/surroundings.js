@@ -3,6 +3,7 @@ import { consistsOf, has, hide, opensWith, reach, scan, uncovered } from '../tex
 export const EMPHASIS = { passing: 0, possible: 1, asked: 2 };
 
 const CUES = ['replacing', 'existing', 'bygone', 'wanting', 'refusing', 'excepting', 'turning'];
+const CUES_WITH_POINTER = [...CUES, 'thatOne'];
 const NEUTRAL = ['besideWish', 'timeFiller', 'turning', 'courtesy'];
 const FURTHEST_LEAD = 6;
 const FURTHEST_TRAIL = 2;
@@ -65,7 +66,7 @@ export function withSurroundings(runs, message, situation) {
 		'<time>',
 	);
 	// With slots in view, "la del martes" is one of them and not the patient's appointment.
-	const cues = scan(situation.isChoosing ? CUES : [...CUES, 'thatOne'], tokens);
+	const cues = scan(situation.isChoosing ? CUES : CUES_WITH_POINTER, tokens);
 	return runs.map((run, index) => {
 		const { from, to } = thoughtAround(run, tokens);
 		const previousEnd = runs[index - 1]?.end ?? run.start;
