@@ -35,7 +35,7 @@ function bounded(one, today) {
 		boundBy: () => upTo(last),
 		// In Mexico "puedo hasta el lunes" means not before Monday.
 		boundUntil() {
-			if (one.role === 'refused') return upTo(first - 1);
+			if (one.role !== 'wanted') return upTo(first - 1);
 			return one.frame ? one.days : daysBetween(first, first + DAYS_SOON_AFTER);
 		},
 	}[one.bound]();

@@ -27,7 +27,9 @@ function thoughtAround({ start, end }, tokens) {
 
 function canLead(cue, { start }, tokens, { moves }) {
 	if (isLoneNo(cue, tokens)) return consistsOf(['timeFiller'], tokens.slice(cue.end, start));
-	if (cue.list !== 'thatOne') return start - cue.end <= FURTHEST_LEAD;
+	const isPointer =
+		cue.list === 'thatOne' || (cue.list === 'existing' && tokens[cue.end - 1].word === 'de');
+	if (!isPointer) return start - cue.end <= FURTHEST_LEAD;
 	// "La de mi papá del martes" reaches past other words only in a move, and never to its goal.
 	const isGoal = tokens.slice(cue.end, start + 1).some(({ word }) => word === 'al');
 	return start === cue.end || (moves && !isGoal && start - cue.end <= FURTHEST_LEAD);
