@@ -2,6 +2,7 @@ import { MESSAGE_LENGTH } from '#schemas/message';
 import { raiseAlert } from '#server/alerts/raise';
 import { openHandoff, setFlag } from '#server/conversations/attention';
 import { recordMessage } from '#server/conversations/messages';
+import { noWait } from '#server/db/no-wait';
 import { postMessage } from '#server/outbox/post';
 import { losesOptions } from '#server/outbox/window';
 import { PATIENT_NOTICE_VERSION } from '#server/pages/patient-notice';
@@ -75,6 +76,7 @@ export async function commitDecision(tx, s, thread, decision, { hasOtherPractice
 		.updateTable('conversations')
 		.set({ dialogue: JSON.stringify(dialogue), phoneNumberId: s.message.phoneNumberId })
 		.where('id', '=', conversationId)
+		.modifyEnd(noWait)
 		.execute();
 	await savePatient(tx, s, thread, decision);
 	if (decision.flag !== undefined) await setFlag(tx, thread, decision.flag);

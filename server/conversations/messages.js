@@ -1,3 +1,5 @@
+import { noWait } from '#server/db/no-wait';
+
 /** Adds a message to a thread, and moves the thread to the top of the Inbox. */
 export async function recordMessage(tx, { professionalId, conversationId }, message) {
 	const wroteAt = message.sender === 'patient' ? 'patientWroteAt' : 'practiceWroteAt';
@@ -10,6 +12,7 @@ export async function recordMessage(tx, { professionalId, conversationId }, mess
 		)
 		.insertInto('messages')
 		.values({ conversationId, createdAt: tx.now, ...message })
+		.modifyEnd(noWait)
 		.execute();
 	tx.announce(professionalId, 'message:new', { conversationId, messageId: message.id });
 }

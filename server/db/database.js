@@ -1,6 +1,7 @@
 import { readdir } from 'node:fs/promises';
-import { CamelCasePlugin, Kysely, Migrator, PostgresDialect, sql } from 'kysely';
+import { Kysely, Migrator, sql } from 'kysely';
 import { SetupError } from '#server/settings';
+import { camelCaseRows, SnakeCaseDialect } from './naming.js';
 
 const MIGRATIONS = new URL('./migrations/', import.meta.url);
 
@@ -37,8 +38,8 @@ async function requireStamp(db, kind) {
  */
 export async function openDatabase(engine, kind) {
 	const db = new Kysely({
-		dialect: new PostgresDialect({ pool: engine.pool }),
-		plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+		dialect: new SnakeCaseDialect({ pool: engine.pool }),
+		plugins: [camelCaseRows],
 	});
 	// The migrator holds an advisory lock, so processes that start together take turns.
 	const migrator = new Migrator({ db: db.withoutPlugins(), provider: { getMigrations } });

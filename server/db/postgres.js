@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
+import { NO_WAIT } from './no-wait.js';
 
 const INT8 = 20;
 const types = {
@@ -19,16 +20,30 @@ function prepared(text, values) {
 }
 
 function forKysely(client) {
+	let unreported;
+
+	function sendAhead(statement) {
+		const { stream } = client.connection;
+		stream.cork();
+		process.nextTick(() => stream.uncork());
+		client.query(statement).catch((error) => (unreported ??= error));
+		return { rows: [] };
+	}
+
+	// Even a commit must throw it, since PostgreSQL turns that into a rollback without complaint.
+	function reportEarlierFailure() {
+		const error = unreported;
+		unreported = undefined;
+		if (error) throw error;
+	}
+
 	return {
 		release: (error) => client.release(error),
 		query(text, values) {
-			if (text !== 'begin') return client.query(prepared(text, values));
-			// It travels in one packet with the transaction's first statement.
-			const { stream } = client.connection;
-			stream.cork();
-			process.nextTick(() => stream.uncork());
-			client.query(text).catch(() => stream.destroy());
-			return { rows: [] };
+			const statement = prepared(text, values);
+			if (text === 'begin' || text.endsWith(NO_WAIT)) return sendAhead(statement);
+			const result = client.query(statement);
+			return text === 'rollback' ? result : result.finally(reportEarlierFailure);
 		},
 	};
 }

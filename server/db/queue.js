@@ -1,4 +1,5 @@
 import { fromKysely, PgBoss } from 'pg-boss';
+import { NO_WAIT } from './no-wait.js';
 
 export const HEARTBEAT_SECONDS = 10;
 
@@ -35,12 +36,15 @@ export async function openQueue({ engine, names, log }) {
 	const wakers = new Map();
 	return {
 		boss,
-		insert: (trx, name, keys) =>
-			boss.insert(
+		insert(trx, name, keys) {
+			const { executeSql } = fromKysely(trx);
+			const db = { executeSql: (text, values) => executeSql(text + NO_WAIT, values) };
+			return boss.insert(
 				name,
-				keys.map((singletonKey) => ({ singletonKey, data: { key: singletonKey } })),
-				{ db: fromKysely(trx.withoutPlugins()) },
-			),
+				keys.map((key) => ({ singletonKey: key, data: { key } })),
+				{ db },
+			);
+		},
 		onWake: (name, waker) => wakers.set(name, waker),
 		wake: (name) => wakers.get(name)?.(),
 		/** Jobs waiting or running, by queue, with the age in seconds of the oldest. */

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { noWait } from './no-wait.js';
 import { setTimers } from './timers.js';
 
 export const EVENTS_CHANNEL = 'citas_events';
@@ -31,7 +32,7 @@ export function createTransact({ db, queue, clock }) {
 			await setTimers(trx, timers);
 			if (events.size > 0) {
 				await sql`select pg_notify(${EVENTS_CHANNEL}, event)
-					from unnest(${[...events]}::text[]) as event`.execute(trx);
+					from unnest(${[...events]}::text[]) as event ${noWait}`.execute(trx);
 			}
 			return answer;
 		});
@@ -52,4 +53,4 @@ export function createTransact({ db, queue, clock }) {
 
 /** Makes transactions that name the same thing take turns. */
 export const lock = (tx, name) =>
-	sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(tx.db);
+	sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0)) ${noWait}`.execute(tx.db);

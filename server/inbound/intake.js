@@ -1,3 +1,4 @@
+import { noWait } from '#server/db/no-wait';
 import { applyStatus } from '#server/outbox/statuses';
 import { changeIdentity, notePersonWrote } from '#server/patients/persons';
 
@@ -18,6 +19,7 @@ async function storeMessage(tx, message) {
 	await tx.db
 		.insertInto('inbound')
 		.values({ personId, waMessageId: id, kind, text, tapId, quotedId, sentAt, receivedAt: tx.now })
+		.modifyEnd(noWait)
 		.execute();
 	tx.enqueue('turns', personId);
 }

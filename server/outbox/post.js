@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { recordMessage } from '#server/conversations/messages';
+import { noWait } from '#server/db/no-wait';
 import { PERSON_BURST, PERSON_INTERVAL } from './pace.js';
 import { PURPOSES } from './purposes.js';
 
@@ -45,6 +46,7 @@ export async function postMessage(
 			expiresAt,
 			createdAt: tx.now,
 		})
+		.modifyEnd(noWait)
 		.execute();
 	tx.enqueue(queue, personId);
 	return id;

@@ -8,10 +8,18 @@ export async function withdraw(tx, narrow) {
 	}
 }
 
-/** So that no retry can tell a patient of a time that no longer holds. */
-export const withdrawMessagesAbout = (tx, appointment, purpose) =>
-	withdraw(tx, (rows) =>
-		rows
-			.where('appointmentId', '=', appointment.id)
-			.$if(Boolean(purpose), (some) => some.where('purpose', '=', purpose)),
-	);
+/**
+ * So that no retry can tell a patient of a time that no longer holds. A message of unknown outcome
+ * only expires, since its thread has yet to learn whether it arrived.
+ */
+export async function withdrawMessagesAbout(tx, appointment, purpose) {
+	const expired = await tx.db
+		.updateTable('outbox')
+		.set((eb) => ({ expiresAt: eb.ref('createdAt') }))
+		.where('appointmentId', '=', appointment.id)
+		.$if(Boolean(purpose), (some) => some.where('purpose', '=', purpose))
+		.returning(['id', 'state'])
+		.execute();
+	const ids = expired.filter(({ state }) => state !== 'unknown').map(({ id }) => id);
+	if (ids.length > 0) await withdraw(tx, (rows) => rows.where('id', 'in', ids));
+}

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { DAY } from '#server/clock';
+import { DAY, MINUTE } from '#server/clock';
 import { startSandbox } from '#testing/harness';
 import { until } from '#testing/until';
 
@@ -40,4 +40,21 @@ test('the log tells what became of a reminder, even after its appointment change
 	assert.deepEqual(await logAfter('sent'), ['sent', null]);
 	assert.deepEqual(await logAfter('delivered'), ['sent', null]);
 	assert.deepEqual(await logAfter('failed'), ['failed', 'undelivered']);
+});
+
+test('a receipt of unknown outcome is not repeated after a change, and ends as failed', async () => {
+	const practice = await world.practice();
+	const patient = world.patient();
+	await patient.join(practice);
+	whatsapp.failNext({ match: 'send', mode: 'reset', recipient: patient.from });
+	await patient.act({ tap: patient.option(/\d:\d\d/).id });
+	const [{ id }] = await practice.appointments();
+
+	const { conversationId } = await practice.api.post(`/appointments/${id}/cancel`);
+	await world.advance(3 * MINUTE);
+
+	const isReceipt = ({ text }) => text.includes('quedó agendada');
+	const { items } = await practice.api.get(`/conversations/${conversationId}/messages`);
+	assert.equal(patient.received().some(isReceipt), false);
+	assert.equal(items.find(isReceipt).deliveryStatus, 'failed');
 });
