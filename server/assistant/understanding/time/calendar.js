@@ -2,7 +2,7 @@
 // both go through UTC only as a calendar, so no time zone takes part.
 const MS_PER_MINUTE = 60_000;
 export const MINUTES_PER_DAY = 1440;
-export const HORIZON_DAYS = 60;
+const HORIZON_DAYS = 60;
 
 export function readWallClock(text) {
 	const minutes = Date.parse(`${text}Z`) / MS_PER_MINUTE;
