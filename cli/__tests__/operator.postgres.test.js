@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { after, before, test } from 'node:test';
 import { apiClient } from '#sandbox/practice-setup';
+import { TEMPLATES } from '#server/services/whatsapp/templates';
 import { submitForm, tryPassword } from '#testing/accounts';
 import { startCluster } from '#testing/cluster';
 import { startCitas } from '#testing/command';
@@ -32,7 +33,10 @@ test('doctor passes a sound installation, and gives the remedy for each wrong se
 test('templates that Meta lacks are reported, and submitted once', async () => {
 	cluster.standIns.whatsapp.forgetTemplates();
 	assert.match((await citas('doctor')).output, /MISSING\n.*citas templates submit/);
-	assert.equal((await citas('templates submit')).output.match(/submitted now/g).length, 6);
+	assert.equal(
+		(await citas('templates submit')).output.match(/submitted now/g).length,
+		Object.keys(TEMPLATES).length,
+	);
 	assert.doesNotMatch((await citas('templates submit')).output, /submitted now/);
 });
 
