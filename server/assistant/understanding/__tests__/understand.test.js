@@ -248,3 +248,12 @@ describe('details beside the intent', () => {
 		assert.ok(covers(read('tiene lugar hoy? amaneció con ronchas').windows, '2027-01-11T16:00'));
 	});
 });
+
+it('takes the words of a report or a leaflet for clinical', () => {
+	assertIntents(null, {
+		'La paciente cursa con astenia y mialgias': 'clinical',
+		'El informe habla de hepatomegalia': 'clinical',
+		'¿Es por vía intramuscular?': 'clinical',
+		'Presenta prurito y eritema': 'clinical',
+	});
+});
