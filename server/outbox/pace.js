@@ -19,11 +19,12 @@ export const mayReplyAutomatically = ({ pacedUntil }, now) =>
 /**
  * Waits for this send's turn under the number's rate, which all processes share. A reply waits only
  * for other replies; reminders give way to each reply and to the message that it answers, since
- * Meta counts both. Resolves the end of the pause when sending is paused, or else null.
+ * Meta counts both.
  */
 export async function awaitTurnToSend({ db, clock, settings }, phoneNumberId, queue) {
 	const rate = settings.whatsappMessagesPerSecond;
-	const step = rate > 0 ? SECOND / (rate * STEADY_SHARE) : 0;
+	if (rate === 0) return;
+	const step = SECOND / (rate * STEADY_SHARE);
 	const now = clock.now();
 	const isReply = queue === 'replies';
 	const advance = isReply
@@ -34,17 +35,18 @@ export async function awaitTurnToSend({ db, clock, settings }, phoneNumberId, qu
 	const { rows } = await sql`
 		insert into send_pace as pace (phone_number_id) values (${phoneNumberId})
 		on conflict (phone_number_id) do update set ${advance}
-		returning *
+		returning replies_at, reminders_at
 	`.execute(db);
-	const [{ repliesAt, remindersAt, pausedUntil }] = rows;
-	if (pausedUntil > now) return new Date(pausedUntil);
+	const [{ repliesAt, remindersAt }] = rows;
 	const wait = (isReply ? repliesAt : remindersAt) - step - clock.now();
-	if (step > 0 && wait > 0) await sleep(wait);
-	return null;
+	if (wait > 0) await sleep(wait);
 }
 
-export const pauseSending = (tx, until) =>
-	tx.db
-		.updateTable('sendPace')
-		.set({ pausedUntil: sql`greatest(paused_until, ${until.getTime()})` })
-		.execute();
+/** Stops all sending from the number through which this person writes. */
+export const pauseSending = (tx, personId, until) =>
+	sql`
+		insert into send_pace as pace (phone_number_id, paused_until)
+		select phone_number_id, ${until.getTime()} from persons where id = ${personId}
+		on conflict (phone_number_id) do update
+		set paused_until = greatest(pace.paused_until, excluded.paused_until)
+	`.execute(tx.db);

@@ -48,7 +48,7 @@ export async function handleRefusal(tx, log, row, code) {
 	}
 	const dueAt = later(tx.now, WAITS[reaction](row.failures));
 	await tryAgain(tx, row, { dueAt, failures: Math.min(row.failures + 1, MOST_RETRIES) });
-	if (affectsAll) await pauseSending(tx, dueAt);
+	if (affectsAll) await pauseSending(tx, row.personId, dueAt);
 }
 
 /** No status came for a send of unknown outcome. Only an answer is worth the risk of a double. */

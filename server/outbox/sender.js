@@ -17,7 +17,9 @@ const openRows = (db, queue, personId) =>
 				.onRef('p.personId', '=', 'o.personId')
 				.onRef('p.professionalId', '=', 'o.professionalId'),
 		)
+		.leftJoin('sendPace as pace', 'pace.phoneNumberId', 'w.phoneNumberId')
 		.selectAll('o')
+		.select('pace.pausedUntil')
 		.select(['w.waId', 'w.userId', 'w.phoneNumberId', 'w.windowOpenedAt', 'p.noContact'])
 		.where('o.personId', '=', personId)
 		.where('o.state', 'in', ['pending', 'unknown'])
@@ -69,8 +71,8 @@ export const sendMessages = (queue) => async (core, personId) => {
 			await core.transact((tx) => settleUnsent(tx, row, form));
 			continue;
 		}
-		const pausedUntil = await awaitTurnToSend(core, row.phoneNumberId, queue);
-		if (pausedUntil) return wakeAt(pausedUntil);
+		if (row.pausedUntil > core.clock.now()) return wakeAt(new Date(row.pausedUntil));
+		await awaitTurnToSend(core, row.phoneNumberId, queue);
 		if ((await send(core, row, form.content)) && rows.length === 1) return;
 	}
 };
