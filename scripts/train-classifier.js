@@ -7,6 +7,7 @@ import {
 	BUCKETS,
 	CLASSES,
 	featuresOf,
+	HEALTH_CLASSES,
 	probabilitiesOf,
 	wordsOf,
 } from '#server/assistant/understanding/classifier/features';
@@ -20,7 +21,6 @@ const SHARE_OF_KINDS_DROPPED = 0.5;
 const SHARE_JOINED = { health: 0.1, routine: 0.4 };
 const SHARE_CUT = 0.3;
 const SHARE_OF_WORDS_DROPPED = 0.08;
-const HEALTH = ['emergency', 'clinical'];
 
 function linesIn(folder) {
 	const url = new URL(`../corpus/${folder}/`, import.meta.url);
@@ -52,7 +52,7 @@ const pick = (items) => items[Math.floor(random() * items.length)];
  */
 function varied({ intent, words }, routine) {
 	const kept = words.filter(() => words.length < 5 || random() > SHARE_OF_WORDS_DROPPED);
-	const isHealth = HEALTH.includes(intent);
+	const isHealth = HEALTH_CLASSES.includes(intent);
 	if (random() < SHARE_JOINED[isHealth ? 'health' : 'routine']) {
 		const other = pick(routine);
 		const joined = random() < 0.5 ? [...other.words, ...kept] : [...kept, ...other.words];
@@ -78,7 +78,7 @@ function thinnedFeatures(words) {
 
 /** Stochastic gradient descent with AdaGrad, one step size for each bucket. */
 function train(examples) {
-	const routine = examples.filter(({ intent }) => !HEALTH.includes(intent));
+	const routine = examples.filter(({ intent }) => !HEALTH_CLASSES.includes(intent));
 	const weights = new Float32Array(BUCKETS * CLASSES.length);
 	const squaredGradients = new Float32Array(BUCKETS).fill(FIRST_SQUARED_GRADIENT);
 	for (let step = 0; step < EPOCHS * examples.length; step++) {

@@ -1,7 +1,8 @@
-import { has, scan } from './text/phrases.js';
+import { readChoice } from './choice.js';
+import { has, scan, without } from './text/phrases.js';
 
 /** 'yes' or 'no' when the message plainly answers the question that we asked. */
-export function readYesNo(tokens, expecting) {
+function readYesNo(tokens, expecting) {
 	const found = scan(['hesitating', 'agreeing', 'declining'], tokens);
 	const says = (name) => found.some(({ list }) => list === name);
 	// In "no, no, sí, cancélela" the answer is the last one given.
@@ -14,11 +15,53 @@ export function readYesNo(tokens, expecting) {
 	return expecting === 'yes_no' && has('goAhead', tokens) ? 'yes' : undefined;
 }
 
-/** The intent of a message with no letters or digits. */
-export function readEmoji(text, expecting) {
-	const isAsked = expecting === 'consent' || expecting === 'yes_no';
-	if (isAsked && /[👎❌🚫🙅]/u.test(text)) return 'no';
-	if (isAsked && /[👍👌✅✔☑🆗]/u.test(text)) return 'yes';
-	if (/[👋🙋]/u.test(text)) return 'greeting';
-	return /[👍👌✅✔☑🆗🙏😊🙂☺😀😃😁🤗🥰😘❤💕💖💙💚💜🫶🙌👏🤝😉]/u.test(text) ? 'thanks' : 'other';
+function answerToSlots({ tokens, time, cues, topics, manner }) {
+	if (cues.cancels && !time.wanted.length) return undefined;
+	if (cues.asksOwn && cues.owns) return undefined;
+	const picked = readChoice(tokens, time);
+	if (picked) return { intent: 'choose', ...picked };
+	if (topics.length > 0 && !cues.books && !has('askingMore', tokens)) {
+		return time.wanted.length && topics[0] === 'hours'
+			? { intent: 'book' }
+			: { intent: 'practice_info' };
+	}
+	if (time.wanted.some(({ direction }) => !direction)) return { intent: 'book' };
+	if (manner.waits) return undefined;
+	// Willing, but with no one slot named: the list is asked for again.
+	const isWilling =
+		manner.anyChoice ||
+		has('takingOne', tokens) ||
+		scan('place', without('placeRefused', tokens)).length > 1;
+	if (isWilling && !time.mentions.some(({ role }) => role === 'refused')) return { intent: 'book' };
+	const turnsDown = has('turningDown', tokens) || time.mentions.length > 0;
+	if (has('leaving', tokens) && !has('askingMore', tokens)) return { intent: 'no' };
+	return turnsDown || cues.seeksOther || cues.unable || cues.misses
+		? { intent: 'more_options' }
+		: undefined;
 }
+
+function answerToYesNo({ tokens, time, cues, manner }) {
+	const answer = readYesNo(tokens, 'yes_no');
+	const proposes = time.wanted.length > 0 && (answer !== 'yes' || has('objecting', tokens));
+	if (cues.moves) return undefined;
+	if (proposes && !cues.holds && !cues.attends)
+		return { intent: cues.owns ? 'reschedule' : 'book' };
+	if (answer === 'yes' && (cues.seeksOther || has('sparing', tokens))) return { intent: 'no' };
+	if (answer) return { intent: answer };
+	return manner.keeps ? { intent: 'no' } : undefined;
+}
+
+function answerToConsent({ tokens }) {
+	const answer = readYesNo(tokens, 'consent');
+	return answer && { intent: answer };
+}
+
+const ANSWER_TO = new Map([
+	['slot', answerToSlots],
+	['yes_no', answerToYesNo],
+	['consent', answerToConsent],
+	['name', ({ name }) => name && { intent: 'name' }],
+]);
+
+/** The intent of a message that answers the question we asked; nothing if it changes the subject. */
+export const readAnswer = (message) => ANSWER_TO.get(message.expecting)?.(message);

@@ -1,26 +1,22 @@
-import { once } from './text/once.js';
-import { consistsOf, find, has, hide, without } from './text/phrases.js';
-import { tableOf } from './text/vocabulary.js';
+import { askedIn } from './text/clauses.js';
+import { consistsOf, has, hide, scan, without } from './text/phrases.js';
+import { lookUp } from './text/vocabulary.js';
 import { daysOf } from './time/day-sets.js';
 import { hoursOf } from './time/hour-spans.js';
 import { timeOf } from './time/hours.js';
-import { isAlternative } from './time/links.js';
-
-const ordinals = once(() => tableOf('ordinalTable'));
+import { isAlternative, ofKind } from './time/select.js';
 
 function placeIn(words, count) {
 	if (has('nextToLast', words)) return count - 1;
 	if (has('lastOne', words)) return count;
 	if (has('middleOne', words)) return count % 2 ? (count + 1) / 2 : undefined;
 	if (has('earliestOne', words)) return 1;
-	const ordinal = words.find(({ word }) => ordinals().has(word));
-	if (ordinal) return Number(ordinals().get(ordinal.word));
-	return words.find(({ value }) => value !== undefined)?.value;
+	return lookUp('ordinalTable', words) ?? words.find(({ value }) => value !== undefined)?.value;
 }
 
 /** The places in the list that the message names and does not take back. */
 function placesNamed(tokens) {
-	const spans = find('place', without('placeRefused', tokens));
+	const spans = scan('place', without('placeRefused', tokens));
 	const corrected = spans.findLastIndex(
 		(span, index) => index > 0 && has('correction', tokens.slice(spans[index - 1].end, span.start)),
 	);
@@ -33,8 +29,8 @@ function fitsHour(one, time) {
 }
 
 function slotsFitting(wanted, slots, today) {
-	const days = wanted.filter(({ kind }) => kind === 'day');
-	const hours = wanted.filter(({ kind }) => kind === 'hour');
+	const days = ofKind(wanted, 'day');
+	const hours = ofKind(wanted, 'hour');
 	const onTime = slots.filter(({ time }) => hours.every((one) => fitsHour(one, time)));
 	if (!days.length) return onTime;
 	// A weekday means the listed one, even when that is today or beyond its next occurrence.
@@ -88,7 +84,7 @@ function byPlace(words, wanted, slots, today) {
 
 function isEnquiry(tokens) {
 	if (has('wondering', tokens)) return true;
-	const asked = tokens.filter(({ clause }) => clause.asks);
+	const asked = askedIn(tokens);
 	return asked.length > 0 && !has('requesting', tokens) && !consistsOf(['courtesy'], asked);
 }
 

@@ -1,58 +1,8 @@
-import { readYesNo } from './answers.js';
-import { readChoice } from './choice.js';
+import { readAnswer } from './answers.js';
 import { schedulingIntent } from './scheduling.js';
-import { consistsOf, find, has, hide, without } from './text/phrases.js';
+import { consistsOf, has, hide, without } from './text/phrases.js';
 
 const LONGEST_BARE_MODE = 7;
-
-function answerToSlots({ tokens, time, cues, topics, manner }) {
-	if (cues.cancels && !time.wanted.length) return undefined;
-	if (cues.asksOwn && cues.owns) return undefined;
-	const picked = readChoice(tokens, time);
-	if (picked) return { intent: 'choose', ...picked };
-	if (topics.length > 0 && !cues.books && !has('askingMore', tokens)) {
-		return time.wanted.length && topics[0] === 'hours'
-			? { intent: 'book' }
-			: { intent: 'practice_info' };
-	}
-	if (time.wanted.some(({ direction }) => !direction)) return { intent: 'book' };
-	if (manner.waits) return undefined;
-	// Willing, but with no one slot named: the list is asked for again.
-	const isWilling =
-		manner.anyChoice ||
-		has('takingOne', tokens) ||
-		find('place', without('placeRefused', tokens)).length > 1;
-	if (isWilling && !time.mentions.some(({ role }) => role === 'refused')) return { intent: 'book' };
-	const turnsDown = has('turningDown', tokens) || time.mentions.length > 0;
-	if (has('leaving', tokens) && !has('askingMore', tokens)) return { intent: 'no' };
-	return turnsDown || cues.seeksOther || cues.unable || cues.misses
-		? { intent: 'more_options' }
-		: undefined;
-}
-
-function answerToYesNo({ tokens, time, cues, manner }) {
-	const answer = readYesNo(tokens, 'yes_no');
-	const proposes = time.wanted.length > 0 && (answer !== 'yes' || has('objecting', tokens));
-	if (cues.moves) return undefined;
-	if (proposes && !cues.holds && !cues.attends)
-		return { intent: cues.owns ? 'reschedule' : 'book' };
-	if (answer === 'yes' && cues.seeksOther) return { intent: 'no' };
-	if (answer === 'yes' && has('sparing', tokens)) return { intent: 'no' };
-	if (answer) return { intent: answer };
-	return manner.keeps ? { intent: 'no' } : undefined;
-}
-
-function answerToConsent({ tokens }) {
-	const answer = readYesNo(tokens, 'consent');
-	return answer && { intent: answer };
-}
-
-const ANSWER_TO = new Map([
-	['slot', answerToSlots],
-	['yes_no', answerToYesNo],
-	['consent', answerToConsent],
-	['name', ({ name }) => name && { intent: 'name' }],
-]);
 
 function smallTalk(tokens) {
 	if (has('thanking', tokens)) return 'thanks';
@@ -92,13 +42,16 @@ function unprompted(message) {
 	return { intent: guess ?? 'other', isWeak: true };
 }
 
-/** The intent that the rules find, health apart. `isWeak` marks one resting on little evidence. */
+/**
+ * The intent that the rules find, health apart. `isWeak` marks one resting on little evidence, and
+ * `isCertain` one that the classifier may not trade for another routine intent.
+ */
 export function readIntent(message) {
-	const { tokens, privacy, expecting } = message;
+	const { tokens, privacy } = message;
 	if (privacy) return { intent: privacy };
 	if (has('complaining', without('notComplaining', tokens))) return { intent: 'complaint' };
 	if (has('offTopic', tokens) && !has('visit', tokens)) return { intent: 'other' };
 	if (has('askingForPerson', tokens)) return { intent: 'human', isCertain: true };
 	if (has('needingPerson', without('notNeedingPerson', tokens))) return { intent: 'human' };
-	return ANSWER_TO.get(expecting)?.(message) || unprompted(message);
+	return readAnswer(message) ?? unprompted(message);
 }

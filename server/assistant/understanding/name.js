@@ -1,38 +1,9 @@
-import { once } from './text/once.js';
-import { consistsOf, find, has, reach, scan } from './text/phrases.js';
-import { formsOf, isKnown, isShorthand, soundOf } from './text/spelling.js';
-import { entriesOf } from './text/vocabulary.js';
+import { isCapitalised, isInitial, isListedName, isParticle, looksLikeName } from './name-words.js';
+import { consistsOf, has, reach, scan } from './text/phrases.js';
+import { formsOf, isShorthand, soundOf } from './text/spelling.js';
 
 const MOST_WORDS = 8;
 const MOST_ATTEMPTS = 4;
-const LONGEST_INITIALS = 4;
-
-const listed = once(() => ({
-	names: new Set(entriesOf('personName').map(soundOf)),
-	particles: new Set(entriesOf('nameParticle')),
-}));
-
-const isListedName = ({ typed }) => listed().names.has(soundOf(typed));
-const isParticle = ({ typed }) => listed().particles.has(typed);
-const isCapitalised = ({ source }) => /^\p{Lu}(\p{Ll}|['’])/u.test(source);
-const isGibberish = ({ typed }) =>
-	!/[aeiouy]/.test(typed) || /[^aeiouy]{6}|asd|sdf|qwe|(..)\1\1/.test(typed);
-
-/** True for a word that we know only as a name, or do not know at all, even by its sound. */
-function looksLikeName(token) {
-	if (isListedName(token)) return true;
-	const { typed, word } = token;
-	const isOurs = isKnown(typed) || (soundOf(typed) === soundOf(word) && isKnown(word));
-	return typed.length > 1 && !isOurs && !isGibberish(token);
-}
-
-/** "Ma.", "J." and a last initial. */
-function isInitial(tokens, at) {
-	const { typed, source, isDotted } = tokens[at];
-	return (
-		(isDotted && typed.length <= LONGEST_INITIALS) || (/^\p{Lu}$/u.test(source) && !tokens[at + 1])
-	);
-}
 
 function canContinue(tokens, at, { isSure }) {
 	const token = tokens[at];
@@ -119,7 +90,7 @@ function nameSpan(tokens, expecting) {
 	if (announced && (!isAsked || announced.end - announced.start > 1)) return announced;
 	if (expecting === 'consent')
 		return bare(
-			find('agreeing', tokens).map(({ end }) => end),
+			scan('agreeing', tokens).map(({ end }) => end),
 			tokens,
 			{ isSure: false },
 		);
@@ -135,20 +106,6 @@ function nameSpan(tokens, expecting) {
 			.slice(unannounced.start, unannounced.end)
 			.some(({ typed }) => typed === tokens[announced.start].typed);
 	return (isFuller ? unannounced : announced) ?? unannounced ?? wholeReply(tokens);
-}
-
-/** Where a common given name, and the unknown words after it, stand anywhere in a message. */
-export function findPersonNames(tokens) {
-	const spans = [];
-	tokens.forEach((token, at) => {
-		if (!token.typed) return;
-		const continues = spans.at(-1)?.end === at && !token.opensClause;
-		const isName = isListedName(token)
-			? continues || !isKnown(token.typed)
-			: continues && isCapitalised(token) && looksLikeName(token);
-		if (isName) spans.push({ start: at, end: at + 1 });
-	});
-	return spans;
 }
 
 /** A person's name as typed, with its place among the tokens, where the message gives one. */

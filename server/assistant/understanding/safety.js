@@ -1,4 +1,4 @@
-import { consistsOf, find, has, without } from './text/phrases.js';
+import { consistsOf, has, scan, without } from './text/phrases.js';
 
 const MOST_EVERYDAY_WORDS = 2;
 
@@ -9,7 +9,7 @@ const MOST_EVERYDAY_WORDS = 2;
 export function readHealth(tokens) {
 	const literal = without('figureOfSpeech', tokens);
 	if (has('emergency', without('dangerDenied', literal))) return 'emergency';
-	const found = find('clinical', without('notClinical', literal));
+	const found = scan('clinical', without('notClinical', literal));
 	if (!found.length) return undefined;
 	const isEveryday = ({ start, end }) => consistsOf(['everydayToo'], tokens.slice(start, end));
 	return found.length <= MOST_EVERYDAY_WORDS && found.every(isEveryday) ? 'hint' : 'clinical';

@@ -1,6 +1,7 @@
-import { find, has, without } from './text/phrases.js';
+import { askedIn } from './text/clauses.js';
+import { has, scan, without } from './text/phrases.js';
 
-const lastPlace = (name, tokens) => find(name, tokens).at(-1)?.start ?? -1;
+const lastPlace = (name, tokens) => scan(name, tokens).at(-1)?.start ?? -1;
 
 /** What the message says about appointments, once negated and postponed verbs are set aside. */
 export function readCues(tokens) {
@@ -20,10 +21,7 @@ export function readCues(tokens) {
 		attends: attendsAt >= 0,
 		holds: has('holding', tokens),
 		asksOwn: has('askingOwnAppointment', without('notAsking', tokens)),
-		wondersOwn: has(
-			'ownAppointmentIfAsked',
-			tokens.filter(({ clause }) => clause.asks),
-		),
+		wondersOwn: has('ownAppointmentIfAsked', askedIn(tokens)),
 		owns: has('ownAppointment', tokens),
 		seeksOther: has('anotherTime', meant),
 		adds: has('extraAppointment', meant),

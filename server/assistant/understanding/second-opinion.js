@@ -1,6 +1,8 @@
 import { classify } from './classifier/classifier.js';
-import { findPersonNames } from './name.js';
-import { consistsOf, has, hide, reach, without } from './text/phrases.js';
+import { HEALTH_CLASSES } from './classifier/features.js';
+import { findPersonNames } from './name-words.js';
+import { opensThought } from './text/clauses.js';
+import { consistsOf, has, hide, without } from './text/phrases.js';
 
 // The probability at which the classifier escalates, by how much the rules had found.
 const EMERGENCY_OVER = { nothing: 0.22, clinical: 0.33, weak: 0.4, firm: 0.5, handedOver: 0.6 };
@@ -43,7 +45,7 @@ function footingOf({ intent, isWeak }) {
 function healthAside(tokens) {
 	const thoughts = [];
 	tokens.forEach((token, at) => {
-		if (token.opensClause || reach('newThought', tokens, at) > at) thoughts.push([]);
+		if (opensThought(tokens, at)) thoughts.push([]);
 		thoughts.at(-1).push(token);
 	});
 	const aside = thoughts.filter((thought) => !has('routineBusiness', thought)).flat();
@@ -66,7 +68,7 @@ function escalation(odds, ruled, tokens) {
 
 function suggestion(odds, ruled, expecting) {
 	const [likeliest, probability] = Object.entries(odds)
-		.filter(([intent]) => intent !== 'emergency' && intent !== 'clinical')
+		.filter(([intent]) => !HEALTH_CLASSES.includes(intent))
 		.reduce((best, entry) => (entry[1] > best[1] ? entry : best));
 	if (probability < SUGGESTS_OVER[footingOf(ruled)]) return undefined;
 	if (!ruled.isWeak) {

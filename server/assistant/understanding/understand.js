@@ -1,7 +1,10 @@
-import { readEmoji } from './answers.js';
-import { readKeyword, readManner, readMode, readPrivacy, readTopics } from './details.js';
+import { readEmoji } from './emoji.js';
 import { readIntent } from './intent.js';
+import { readKeyword } from './keyword.js';
+import { readManner } from './manner.js';
 import { readName } from './name.js';
+import { readMode, readTopics } from './practice.js';
+import { readPrivacy } from './privacy.js';
 import { readHealth } from './safety.js';
 import { readCues } from './scheduling.js';
 import { withSecondOpinion } from './second-opinion.js';
@@ -24,11 +27,10 @@ function withoutEmpty(reading) {
 
 /** Reads one patient message. docs/understanding.md describes the input and every field. */
 export function understand({ text, now, expecting, offered }) {
-	const typed = String(text ?? '');
-	if (!/[\p{L}\p{N}]/u.test(typed)) return { intent: readEmoji(typed, expecting), emojiOnly: true };
+	if (!/[\p{L}\p{N}]/u.test(text)) return { intent: readEmoji(text, expecting), emojiOnly: true };
 
-	const everyToken = tokenize(typed);
-	const named = readName(everyToken, typed, expecting);
+	const everyToken = tokenize(text);
+	const named = readName(everyToken, text, expecting);
 	const tokens = hide(everyToken, named ? [named] : []);
 	const slots = (expecting === 'slot' && offered) || [];
 	const cues = readCues(tokens);

@@ -4,12 +4,10 @@ import { parsePhrase } from '../text/phrase-syntax.js';
 import { has } from '../text/phrases.js';
 import { respell } from '../text/spelling.js';
 import { tokenize } from '../text/tokens.js';
-import { entriesOf, isTable, listNames } from '../text/vocabulary.js';
+import { listNames, phrasesOf } from '../text/vocabulary.js';
 
 describe('the vocabulary', () => {
-	const phrases = listNames()
-		.filter((name) => !isTable(name))
-		.flatMap(entriesOf);
+	const phrases = listNames().flatMap(phrasesOf);
 
 	it('holds only phrases that parse', () => {
 		for (const phrase of phrases) assert.ok(parsePhrase(phrase).length > 0, phrase);

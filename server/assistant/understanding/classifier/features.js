@@ -2,9 +2,9 @@ import { finderOf } from '../text/matcher.js';
 import { soundOf } from '../text/spelling.js';
 
 export const BUCKETS = 2 ** 17;
+export const HEALTH_CLASSES = ['emergency', 'clinical'];
 export const CLASSES = [
-	'emergency',
-	'clinical',
+	...HEALTH_CLASSES,
 	'opt_out',
 	'data_rights',
 	'complaint',

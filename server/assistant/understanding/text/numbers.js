@@ -1,7 +1,4 @@
-import { once } from './once.js';
 import { tableOf } from './vocabulary.js';
-
-const numberWords = once(() => tableOf('numberTable'));
 
 const RANGES = [
 	['<hour>', 0, 24],
@@ -18,7 +15,7 @@ const RANGES = [
 ];
 
 export function valueOf(word) {
-	const digits = /^\d+$/.test(word) ? word : numberWords().get(word);
+	const digits = /^\d+$/.test(word) ? word : tableOf('numberTable').get(word);
 	return digits === undefined ? undefined : Number(digits);
 }
 

@@ -1,12 +1,12 @@
 import { idOfForm } from './forms.js';
+import { oncePerName } from './once.js';
 import { parsePhrase } from './phrase-syntax.js';
-import { entriesOf } from './vocabulary.js';
+import { phrasesOf } from './vocabulary.js';
 
 // A list of phrases is a graph of steps, joined by words and by moves: gaps, look-aheads and other
 // lists. Steps that one text can reach together merge into a state when first needed, so a word
 // costs one look-up however many phrases it continues.
 
-const listStates = new Map();
 const mergedStates = new Map();
 let stepCount = 0;
 
@@ -51,6 +51,7 @@ function openersOfMove(move) {
 	return openersOf(move.type === 'list' ? stateInside(move) : stateAfter(move));
 }
 
+/** The forms that can come first from a state; undefined when any word can. */
 export function openersOf({ isEnd, freeMoves, byForm, movesByForm }) {
 	return isEnd || freeMoves.length ? undefined : new Set([...byForm.keys(), ...movesByForm.keys()]);
 }
@@ -86,7 +87,4 @@ export function stateAfterWord({ byForm }, form) {
 	return state;
 }
 
-export function stateOfList(name) {
-	if (!listStates.has(name)) listStates.set(name, startOf(entriesOf(name).map(parsePhrase)));
-	return listStates.get(name);
-}
+export const stateOfList = oncePerName((name) => startOf(phrasesOf(name).map(parsePhrase)));

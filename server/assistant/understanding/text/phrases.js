@@ -3,7 +3,7 @@ import { finderOf, reach } from './matcher.js';
 
 export { reach };
 
-/** The longest matches of several lists, left to right; the earlier list wins a tie. */
+/** The longest matches of one list or several, left to right; the earlier list wins a tie. */
 export function scan(names, tokens) {
 	const matchAt = finderOf(names);
 	const found = [];
@@ -13,10 +13,6 @@ export function scan(names, tokens) {
 		at = match?.end ?? at + 1;
 	}
 	return found;
-}
-
-export function find(name, tokens) {
-	return scan(name, tokens);
 }
 
 export function has(name, tokens) {
@@ -36,6 +32,7 @@ export function uncovered(names, tokens) {
 	return gaps.flatMap(({ start }, index) => tokens.slice(spans[index - 1]?.end ?? 0, start));
 }
 
+/** True when phrases of these lists cover every token. */
 export function consistsOf(names, tokens) {
 	return uncovered(names, tokens).length === 0;
 }
@@ -51,6 +48,7 @@ export function hide(tokens, spans, form) {
 	return result;
 }
 
+/** The same tokens with every phrase of a list hidden. */
 export function without(name, tokens) {
-	return hide(tokens, find(name, tokens));
+	return hide(tokens, scan(name, tokens));
 }

@@ -1,12 +1,13 @@
 import { idOfForm } from './forms.js';
 import { once } from './once.js';
-import { entriesOf, tableOf, vocabularyForms } from './vocabulary.js';
+import { phrasesOf, tableOf, vocabularyForms } from './vocabulary.js';
 
 const SHORTEST_TYPO = 4;
 const SHORTEST_FREE_TYPO = 8;
 const LONGEST_WORD = 24;
 const SHORTEST_STEM = 4;
-const LETTERS = 'abcdefgijklmnoprstuxy';
+// Every letter that soundOf can leave in a word.
+const SOUND_LETTERS = 'abcdefgijklmnoprstuxy';
 const KEYBOARD = ['qwertyuiop', 'asdfghjkl', 'zxcvbnm'];
 
 /** Lower case without accents. The ñ stays, since "uña" and "una" are different words. */
@@ -19,8 +20,21 @@ export function fold(text) {
 }
 
 const SOUNDS = /ch|c(?=[ei])|qu?|gu(?=[ei])|g(?=[ei])|ll|y$|n(?=[bvp])|[cvzhñw]/g;
-const SOUND_OF = { ch: 'c', q: 'k', qu: 'k', gu: 'g', g: 'j', ll: 'y', y: 'i', n: 'm' };
-Object.assign(SOUND_OF, { v: 'b', z: 's', h: '', ñ: 'n', w: 'u' });
+const SOUND_OF = {
+	ch: 'c',
+	q: 'k',
+	qu: 'k',
+	gu: 'g',
+	g: 'j',
+	ll: 'y',
+	y: 'i',
+	n: 'm',
+	v: 'b',
+	z: 's',
+	h: '',
+	ñ: 'n',
+	w: 'u',
+};
 
 /** One spelling for all words that sound alike in Mexico: "sita" and "cita", "aser" and "hacer". */
 export function soundOf(word) {
@@ -43,8 +57,8 @@ const dictionary = once(() => {
 		const sound = soundOf(letters);
 		if (!bySound.has(sound)) bySound.set(sound, letters);
 	}
-	const everydayBySound = new Map(entriesOf('everyday').map((word) => [soundOf(word), word]));
-	return { wordBySound, stemBySound, everydayBySound, shorthand: tableOf('shorthandTable') };
+	const everydayBySound = new Map(phrasesOf('everyday').map((word) => [soundOf(word), word]));
+	return { wordBySound, stemBySound, everydayBySound };
 });
 
 /** The word itself and each `stem*` and `*ending` that it fits, where the vocabulary has them. */
@@ -96,7 +110,7 @@ function* slipsOf(word, sound) {
 		yield soundOf(word.slice(0, at) + word[at + 1] + word[at] + word.slice(at + 2));
 	}
 	for (let at = 1; at <= sound.length; at++) {
-		for (const letter of LETTERS) yield sound.slice(0, at) + letter + sound.slice(at);
+		for (const letter of SOUND_LETTERS) yield sound.slice(0, at) + letter + sound.slice(at);
 	}
 	for (let at = 1; at < word.length; at++) {
 		const [before, after] = [word.slice(0, at), word.slice(at + 1)];
@@ -118,18 +132,18 @@ function byTypo(word, sound) {
 	}
 }
 
-export const isShorthand = (word) => dictionary().shorthand.has(word);
+export const isShorthand = (word) => tableOf('shorthandTable').has(word);
 
 /** The vocabulary's spelling of a folded word, as one or more words; the word itself if none. */
 export function respell(word) {
-	const { wordBySound, shorthand } = dictionary();
+	const shorthand = tableOf('shorthandTable');
 	const expansion = shorthand.get(word);
 	if (expansion) return expansion;
 	if (word.length > LONGEST_WORD || isKnown(word)) return word;
 	const sound = soundOf(word);
 	return (
 		shorthand.get(word.replace(/(.)\1+/g, '$1')) ??
-		wordBySound.get(sound) ??
+		dictionary().wordBySound.get(sound) ??
 		byStemSound(sound) ??
 		byTypo(word, sound) ??
 		word

@@ -1,8 +1,7 @@
 import { idOfForm } from './forms.js';
 import { compoundAt, numberForms, valueOf } from './numbers.js';
-import { once } from './once.js';
 import { fold, formsOf, respell } from './spelling.js';
-import { entriesOf } from './vocabulary.js';
+import { wordSetOf } from './vocabulary.js';
 
 const PIECE = new RegExp(
 	[
@@ -20,10 +19,6 @@ const PIECE = new RegExp(
 	'giu',
 );
 
-const dottedWords = once(() => new Set(entriesOf('dottedAbbreviation')));
-
-const labelWords = once(() => new Set(entriesOf('label')));
-
 function wordsOf({ date, clock, meridiem, ordinal, digits, letters, dash }) {
 	const figures = (text) => text.match(/\d+/g).map(Number);
 	if (date === '1/2') return [{ word: 'media' }];
@@ -39,9 +34,9 @@ function wordsOf({ date, clock, meridiem, ordinal, digits, letters, dash }) {
 }
 
 function continuesClause(stop, previous, at) {
-	if (stop === ':') return labelWords().has(previous?.word);
+	if (stop === ':') return wordSetOf('label').has(previous?.word);
 	if (stop !== '.' || previous?.to !== at || !previous.typed) return false;
-	return previous.typed.length === 1 || dottedWords().has(previous.typed);
+	return previous.typed.length === 1 || wordSetOf('dottedAbbreviation').has(previous.typed);
 }
 
 function split(text) {

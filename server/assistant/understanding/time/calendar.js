@@ -1,7 +1,9 @@
 // Wall-clock arithmetic. A day is a count of days since 1970 and a time is minutes since midnight;
-// both go through UTC only as a calendar, so no time zone takes part.
+// both go through UTC only as a calendar, so no time zone takes part. date-fns would work in the
+// process's zone and make a Date for each of the hundreds of days that one wish can span.
 const MS_PER_MINUTE = 60_000;
 export const MINUTES_PER_DAY = 1440;
+export const LAST_DATE = 31;
 const HORIZON_DAYS = 60;
 
 export function readWallClock(text) {

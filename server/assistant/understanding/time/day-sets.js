@@ -1,6 +1,6 @@
 import { daysAhead, daysBetween, weekdayFrom, weekdayOf } from './calendar.js';
 import { joinRanges } from './groups.js';
-import { isAlternative } from './links.js';
+import { isAlternative } from './select.js';
 
 const LONGEST_RANGE_DAYS = 120;
 const DAYS_SOON_AFTER = 4;

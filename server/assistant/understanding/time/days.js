@@ -1,34 +1,22 @@
-import { once } from '../text/once.js';
 import { has } from '../text/phrases.js';
-import { tableOf } from '../text/vocabulary.js';
+import { lookUp, tableOf } from '../text/vocabulary.js';
 import {
 	dateOf,
 	dayOf,
 	daysAhead,
 	daysBetween,
 	easterOf,
+	LAST_DATE,
 	mondayOf,
-	monthOf,
 	weekdayFrom,
 	weekdayOf,
 	weekOf,
 } from './calendar.js';
+import { FIRST_YEAR, namedMonth, nextDate, yearIn } from './dates.js';
 
 const SATURDAY = 5;
 const SUNDAY = 6;
 const FURTHEST_COUNT = 400;
-
-const tables = once(() => ({
-	weekday: tableOf('weekdayTable'),
-	month: tableOf('monthTable'),
-	ordinal: tableOf('ordinalTable'),
-	holiday: tableOf('holidayTable'),
-}));
-
-function lookUp(table, words) {
-	const found = words.find(({ word }) => tables()[table].has(word));
-	return found && Number(tables()[table].get(found.word));
-}
 
 const numbersIn = (words) => words.map(({ value }) => value).filter((n) => n !== undefined);
 const countIn = (words) =>
@@ -37,27 +25,6 @@ const countIn = (words) =>
 /** `frame` marks a stretch, such as a week, inside which a weekday can be named. */
 const stretch = (days) => ({ days, frame: days });
 const single = (day) => ({ days: [day] });
-
-/** The next real date that fits whichever of date, month, year and weekday were given. */
-function nextDate({ date, month, year, weekday }, today) {
-	const now = dateOf(today);
-	const monthAt = (step) =>
-		month ? dayOf((year ?? now.year) + step, month, date) : dayOf(now.year, now.month + step, date);
-	const steps = year ? [0] : [0, 1, 2];
-	const days = steps.map(monthAt).filter((day) => day >= today && dateOf(day).date === date);
-	const onWeekday = month ? undefined : days.slice(0, 2).find((day) => weekdayOf(day) === weekday);
-	return days.length ? [onWeekday ?? days[0]] : [];
-}
-
-function namedMonth(words, { today, month: said }) {
-	const now = dateOf(today);
-	const month = lookUp('month', words);
-	if (!month && said && !has('nextMonth', words)) return monthOf(said.year, said.month);
-	if (!month) return monthOf(now.year, now.month + (has('nextMonth', words) ? 1 : 0));
-	const year = numbersIn(words).find((number) => number >= 2000);
-	const isNextYear = month < now.month || has('nextYear', words);
-	return monthOf(year ?? now.year + (isNextYear ? 1 : 0), month);
-}
 
 /** Part of a month, which is next month's when this month's is over and none was named. */
 function partOfMonth(pick) {
@@ -70,7 +37,7 @@ function partOfMonth(pick) {
 }
 
 function ordinalIn(words) {
-	return has('lastOne', words) ? -1 : (lookUp('ordinal', words) ?? numbersIn(words)[0]) - 1;
+	return has('lastOne', words) ? -1 : (lookUp('ordinalTable', words) ?? numbersIn(words)[0]) - 1;
 }
 
 function partOfWeek(first, last) {
@@ -88,7 +55,7 @@ function recurring(fits, today) {
 }
 
 function startingDay(words, today) {
-	const weekday = lookUp('weekday', words);
+	const weekday = lookUp('weekdayTable', words);
 	if (weekday !== undefined) return weekdayFrom(today, weekday);
 	return today + (has('dayAfterTomorrow', words) ? 2 : Number(has('tomorrow', words)));
 }
@@ -102,7 +69,7 @@ export const DAY_MEANINGS = {
 	tomorrow: (words, { today }) => single(today + 1),
 	dayAfterTomorrow: (words, { today }) => single(today + 2),
 	weekdayNamed(words, { today }) {
-		const weekday = lookUp('weekday', words);
+		const weekday = lookUp('weekdayTable', words);
 		const { every } = recurring((other) => other === weekday, today);
 		const next = weekdayFrom(today + 1, weekday);
 		if (has('habitual', words)) return { days: every, every, weekday };
@@ -112,11 +79,10 @@ export const DAY_MEANINGS = {
 	},
 	dateNamed(words, context) {
 		const { today } = context;
-		const numbers = numbersIn(words);
-		const date = numbers.find((number) => number <= 31) ?? 1;
-		const weekday = lookUp('weekday', words);
-		const year = numbers.find((number) => number >= 2000);
-		const month = lookUp('month', words);
+		const date = numbersIn(words).find((number) => number <= LAST_DATE) ?? 1;
+		const weekday = lookUp('weekdayTable', words);
+		const year = yearIn(words);
+		const month = lookUp('monthTable', words);
 		if (has('nextMonth', words) || has('nextYear', words)) {
 			return { days: namedMonth(words, context).slice(date - 1, date) };
 		}
@@ -126,14 +92,15 @@ export const DAY_MEANINGS = {
 	},
 	dateInFigures(words, { today }) {
 		const { figures } = words.find((word) => word.figures);
-		const [first, second, year] = figures[0] > 31 ? figures.toReversed() : figures;
+		const [first, second, year] = figures[0] > LAST_DATE ? figures.toReversed() : figures;
 		const [date, month] = second > 12 ? [second, first] : [first, second];
 		if (month < 1 || month > 12) return { days: [] };
-		return { days: nextDate({ date, month, year: year < 100 ? 2000 + year : year }, today) };
+		return { days: nextDate({ date, month, year: year < 100 ? FIRST_YEAR + year : year }, today) };
 	},
 	holiday(words, { today }) {
-		const { word } = words.findLast((token) => tables().holiday.has(token.word));
-		const [date, month] = tables().holiday.get(word).split('-').map(Number);
+		const holidays = tableOf('holidayTable');
+		const { word } = words.findLast((token) => holidays.has(token.word));
+		const [date, month] = holidays.get(word).split('-').map(Number);
 		return { days: nextDate({ date, month }, today) };
 	},
 	weeksFromDay(words, { today }) {
@@ -195,7 +162,7 @@ export const DAY_MEANINGS = {
 		return daysBetween(Math.max(days[0], mondayOf(first + 2)), first + 6);
 	}),
 	weekdayOfMonth: partOfMonth((days, words) => {
-		const weekday = lookUp('weekday', words);
+		const weekday = lookUp('weekdayTable', words);
 		const fitting = days.filter((day) =>
 			weekday === undefined
 				? !has('workweek', words) || weekdayOf(day) < SATURDAY

@@ -1,4 +1,4 @@
-import { isAlternative } from './links.js';
+import { isAlternative } from './select.js';
 
 function startsGroup(group, one, later) {
 	// "Después de las 5 o los sábados" offers hours or days, not both at once.

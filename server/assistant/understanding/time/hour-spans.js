@@ -1,7 +1,7 @@
 import { MINUTES_PER_DAY } from './calendar.js';
 import { joinRanges } from './groups.js';
 import { NOON, rangeOf, timeOf } from './hours.js';
-import { isAlternative } from './links.js';
+import { isAlternative } from './select.js';
 import { intersect, union } from './spans.js';
 
 const EXACT_MINUTES = 30;

@@ -13,8 +13,6 @@ const BOUNDS = [
 const TRAILING_BOUNDS = { onwards: 'boundFrom', atTheLatest: 'boundBy' };
 const LONGEST_BOUND = 8;
 
-export const isAlternative = ({ link }) => link === 'or' || link === 'orElse';
-
 function leadingBound(one, floor, tokens) {
 	for (let start = Math.max(floor, one.start - LONGEST_BOUND); start < one.start; start++) {
 		const list = BOUNDS.find((name) => reach(name, tokens, start) >= one.start);

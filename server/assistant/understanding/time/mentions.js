@@ -1,5 +1,5 @@
 import { reach, scan } from '../text/phrases.js';
-import { dateOf } from './calendar.js';
+import { dateOf, LAST_DATE } from './calendar.js';
 import { DAY_MEANINGS } from './days.js';
 import { HOUR_MEANINGS } from './hours.js';
 import { linkMentions } from './links.js';
@@ -7,8 +7,7 @@ import { linkMentions } from './links.js';
 const MEANINGS = { ...DAY_MEANINGS, ...HOUR_MEANINGS };
 const LISTS = ['notATime', ...Object.keys(MEANINGS)];
 const MONTH_LISTS = ['wholeMonth', 'earlyMonth', 'midMonth', 'lateMonth'];
-const FURTHEST_MONTH = 4;
-const LAST_DATE = 31;
+const MOST_WORDS_TO_MONTH = 4;
 const WEEKS_NEAR = 5;
 const LATEST_BARE_HOUR = 12;
 
@@ -54,7 +53,7 @@ function shareMonths(mentions) {
 	return mentions.map((one, index) => {
 		const later = mentions.slice(index + 1, index + 4).find((other) => other.month);
 		if (!one.date || one.month || !later || one.date > later.date) return one;
-		if (later.start - one.end > FURTHEST_MONTH) return one;
+		if (later.start - one.end > MOST_WORDS_TO_MONTH) return one;
 		return {
 			...one,
 			days: later.days.map((day) => day - later.date + one.date),

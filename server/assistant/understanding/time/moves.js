@@ -1,4 +1,4 @@
-import { find, has } from '../text/phrases.js';
+import { has, scan } from '../text/phrases.js';
 import { sharesKind } from './runs.js';
 import { EMPHASIS } from './surroundings.js';
 
@@ -21,7 +21,7 @@ function splitAtDestination(run, tokens) {
 
 /** Finds the time being left where no cue marked it as such. */
 export function settleMove(runs, tokens) {
-	const verb = find('moving', tokens).at(-1);
+	const verb = scan('moving', tokens).at(-1);
 	const isNew = (run) => run.role === 'wanted' && run.emphasis > EMPHASIS.passing;
 	return runs.flatMap((run, index) => {
 		if (run.role !== 'wanted' && run.role !== 'old') return run;

@@ -1,6 +1,6 @@
 import { has, opensWith } from '../text/phrases.js';
-import { isAlternative } from './links.js';
 import { hasKind } from './runs.js';
+import { isAlternative } from './select.js';
 import { EMPHASIS } from './surroundings.js';
 
 const isLimit = ({ bound }) => bound && bound !== 'boundUntil';

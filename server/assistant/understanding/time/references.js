@@ -1,7 +1,7 @@
 import { MINUTES_PER_DAY, weekOf } from './calendar.js';
 import { daysOf } from './day-sets.js';
 import { NOON, timeOf } from './hours.js';
-import { withRole } from './roles.js';
+import { withRole } from './select.js';
 
 /** The latest mention of days, both ends of it if it is a range. */
 function lastDays(earlier, today) {

@@ -15,8 +15,6 @@ const ROLE_OF_LEAD = {
 const ROLE_OF_TRAIL = { refusing: 'refused', existing: 'old', bygone: 'past' };
 const WANTED = { role: 'wanted' };
 
-export const withRole = (mentions, ...roles) => mentions.filter(({ role }) => roles.includes(role));
-
 const isAffirmed = (run) => Boolean(run) && opensWith('affirming', run.after);
 
 function byOwnWords({ mentions: [first], after, trail }) {

@@ -1,5 +1,5 @@
 import { has } from '../text/phrases.js';
-import { isAlternative } from './links.js';
+import { isAlternative } from './select.js';
 
 const isPoint = (one) => Boolean(one.clock) || (one.kind === 'day' && !one.frame);
 const isFixedDay = (one) => one.days && !one.every && !one.frame;

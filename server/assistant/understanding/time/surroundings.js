@@ -1,3 +1,4 @@
+import { opensThought } from '../text/clauses.js';
 import { consistsOf, has, hide, opensWith, reach, scan, uncovered } from '../text/phrases.js';
 
 export const EMPHASIS = { passing: 0, possible: 1, asked: 2 };
@@ -18,10 +19,9 @@ const isLoneNo = ({ start, end }, tokens) => end - start === 1 && tokens[start].
 
 /** The stretch of words around a run that makes one thought. */
 function thoughtAround({ start, end }, tokens) {
-	const opens = (at) => tokens[at].opensClause || reach('newThought', tokens, at) > at;
 	let [from, to] = [start, end];
-	while (!opens(from)) from--;
-	while (to < tokens.length && !opens(to)) to++;
+	while (!opensThought(tokens, from)) from--;
+	while (to < tokens.length && !opensThought(tokens, to)) to++;
 	return { from, to };
 }
 

@@ -2,10 +2,10 @@ import { daysAhead, MINUTES_PER_DAY, writeWallClock } from './calendar.js';
 import { daysOf } from './day-sets.js';
 import { groupsOf } from './groups.js';
 import { hoursOf } from './hour-spans.js';
-import { withRole } from './roles.js';
+import { ofKind, withRole } from './select.js';
 import { subtract, union } from './spans.js';
 
-const daysIn = (mentions) => mentions.filter(({ kind }) => kind === 'day');
+const daysIn = (mentions) => ofKind(mentions, 'day');
 
 function spansOf(mentions, today, { unnamedDays = daysAhead(today), everyWeek } = {}) {
 	return groupsOf(mentions).flatMap((group) => {

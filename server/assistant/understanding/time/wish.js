@@ -1,14 +1,15 @@
 import { readWallClock } from './calendar.js';
 import { findMentions } from './mentions.js';
 import { resolveReferences } from './references.js';
-import { assignRoles, withRole } from './roles.js';
+import { assignRoles } from './roles.js';
+import { withRole } from './select.js';
 import { pointedWindows, wantedWindows } from './windows.js';
 
 /** The days and hours of a message, each with its role, and the clock that they were read by. */
 export function readTime(tokens, { now, offered, moves }) {
 	const { day: today, time } = readWallClock(now);
 	const context = { today, time, offered: offered.map(readWallClock) };
-	const found = Number.isNaN(today) ? [] : findMentions(tokens, context);
+	const found = findMentions(tokens, context);
 	const roled = assignRoles(found, tokens, { moves, isChoosing: offered.length > 0 });
 	const mentions = resolveReferences(roled, context);
 	const references = withRole(roled, 'wanted').filter(
