@@ -1,10 +1,6 @@
+import { es } from 'date-fns/locale/es';
 import { WEEKDAY_NAMES } from '#schemas/availability';
 import { toLocal } from '#server/scheduling/zone';
-
-const MONTHS =
-	'enero febrero marzo abril mayo junio julio agosto septiembre octubre noviembre diciembre'.split(
-		' ',
-	);
 
 const localDate = (timezone, instant) => new Date(toLocal(timezone, instant));
 
@@ -24,7 +20,7 @@ export function timeOf(timezone, instant) {
 /** "lunes 11 de enero". Always a date, never "mañana", since a message may be read days later. */
 export function dayOf(timezone, instant) {
 	const date = localDate(timezone, instant);
-	return `${WEEKDAY_NAMES[date.getUTCDay()]} ${date.getUTCDate()} de ${MONTHS[date.getUTCMonth()]}`;
+	return `${WEEKDAY_NAMES[date.getUTCDay()]} ${date.getUTCDate()} de ${es.localize.month(date.getUTCMonth())}`;
 }
 
 /** "lunes 11 de enero a las 4:00 p.m." */

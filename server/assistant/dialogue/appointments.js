@@ -1,11 +1,11 @@
-// Cancelling, confirming and choosing among the appointments that a patient already has.
+// Requests to cancel, confirm or move an appointment that the patient already has.
 import { fitsWindows } from '#server/scheduling/offer';
 import * as replies from '../replies/appointments.js';
-import { NOTHING_TO_MOVE } from '../replies/booking.js';
-import { NOT_THAT_DAY } from '../replies/general.js';
-import { book, goalUnderWay, move, newGoal, undoCancellation, withMessage } from './booking.js';
-import { showAppointments, staleButton } from './fallbacks.js';
-import { ask, leadWith, tell } from './state.js';
+import { book, move, undoCancellation } from './booking.js';
+import { ask, leadWith, tell } from './decision.js';
+import { showAppointments } from './fallbacks.js';
+import { goalUnderWay, newGoal, withMessage } from './goal.js';
+import { isYesOrNo } from './state.js';
 
 // A list has ten rows at most.
 const MOST_LISTED = 10;
@@ -15,30 +15,30 @@ const aboutThese = (appointments, state) => ({
 	about: { ids: appointments.map(({ id }) => id), ...state },
 });
 
-export const askToCancel = (s, appointment, viaReminder) =>
+export const askToCancel = (situation, appointment, viaReminder) =>
 	ask(
-		s,
+		situation,
 		'cancel',
-		replies.cancelQuestion(s.practice, appointment),
+		replies.cancelQuestion(situation.practice, appointment),
 		aboutThese([appointment], { viaReminder }),
 	);
 
-export const askToAttend = (s, appointment) =>
+export const askToAttend = (situation, appointment) =>
 	ask(
-		s,
+		situation,
 		'attend',
-		replies.attendQuestion(s.practice, appointment),
+		replies.attendQuestion(situation.practice, appointment),
 		aboutThese([appointment], { viaReminder: true }),
 	);
 
-const cancel = (_, appointment) => ({ action: { type: 'cancel', appointment } });
-const confirm = (_, appointment) => ({ action: { type: 'confirm', appointment } });
-const change = (s, appointment) =>
-	move(s, appointment, s.asked === 'which' ? s.dialogue.goal : null);
+export const cancel = (_, appointment) => ({ action: { type: 'cancel', appointment } });
+export const confirm = (_, appointment) => ({ action: { type: 'confirm', appointment } });
+const change = (situation, appointment) =>
+	move(situation, appointment, situation.asked === 'which' ? situation.dialogue.goal : null);
 
 /** What each appointment button does. */
 export const ACTIONS = {
-	cancel: (s, appointment) => askToCancel(s, appointment),
+	cancel: askToCancel,
 	change,
 	confirm,
 	reminder_cancel: cancel,
@@ -46,102 +46,84 @@ export const ACTIONS = {
 	reminder_confirm: confirm,
 };
 
-export function askWhich(s, action, candidates, goal = null) {
+export function askWhich(situation, action, candidates, goal = null) {
 	const listed = candidates.slice(0, MOST_LISTED);
 	const about = aboutThese(listed, { action, viaReminder: action.startsWith('reminder_') });
-	return ask(s, 'which', replies.whichQuestion(s.practice, action, listed), { ...about, goal });
+	return ask(situation, 'which', replies.whichQuestion(situation.practice, action, listed), {
+		...about,
+		goal,
+	});
 }
 
 /** Undefined once the appointment has been cancelled or moved from the time that was shown. */
-export const findShown = (s, id, start) =>
-	s.appointments.find((appointment) => appointment.id === id && appointment.startAt === start);
+export const findShown = (situation, id, start) =>
+	situation.appointments.find(
+		(appointment) => appointment.id === id && appointment.startAt === start,
+	);
 
-/** The message points at a day or hour on which the patient has nothing. */
-const isMistaken = ({ reading: { about }, appointments }) =>
-	about && !appointments.some(({ startAt }) => fitsWindows(about, startAt));
+/** The appointments on the day or at the hour that the message points at. */
+export const pointedAt = ({ reading: { about }, appointments }) =>
+	about ? appointments.filter(({ startAt }) => fitsWindows(about, startAt)) : [];
 
-function meantBy(s, likely) {
-	const { about } = s.reading;
-	const named = about ? s.appointments.filter(({ startAt }) => fitsWindows(about, startAt)) : [];
-	if (named.length > 0) return named;
-	return likely.length > 0 && !about ? likely : s.appointments;
+const isMistaken = (situation) =>
+	Boolean(situation.reading.about) && pointedAt(situation).length === 0;
+
+const withCorrection = (situation, question) =>
+	leadWith(isMistaken(situation) && replies.NOT_THAT_DAY, question);
+
+function meantBy(situation, likely) {
+	const meant = situation.reading.about ? pointedAt(situation) : likely;
+	return meant.length > 0 ? meant : situation.appointments;
 }
 
 /** The appointment that the exchange is already about, if any. */
-function inFocus(s) {
-	const id = ['cancel', 'attend'].includes(s.asked)
-		? s.dialogue.about.ids[0]
-		: goalUnderWay(s)?.moving;
-	return s.appointments.filter((appointment) => appointment.id === id);
+function inFocus(situation) {
+	const id = isYesOrNo(situation.asked)
+		? situation.dialogue.about.ids[0]
+		: goalUnderWay(situation)?.moving;
+	return situation.appointments.filter((appointment) => appointment.id === id);
 }
 
-export const awaitingConfirmation = (s) =>
-	s.appointments.filter(({ remindedAt, status }) => remindedAt && status !== 'confirmed');
+export const awaitingConfirmation = (situation) =>
+	situation.appointments.filter(({ remindedAt, status }) => remindedAt && status !== 'confirmed');
 
-export function requestCancel(s) {
-	const candidates = meantBy(s, inFocus(s));
-	if (candidates.length === 0) return showAppointments(s);
+export function requestCancel(situation) {
+	const candidates = meantBy(situation, inFocus(situation));
+	if (candidates.length === 0) return showAppointments(situation);
 	const question =
-		candidates.length === 1 ? askToCancel(s, candidates[0]) : askWhich(s, 'cancel', candidates);
-	return leadWith(isMistaken(s) && NOT_THAT_DAY, question);
+		candidates.length === 1
+			? askToCancel(situation, candidates[0])
+			: askWhich(situation, 'cancel', candidates);
+	return withCorrection(situation, question);
 }
 
-export function requestConfirm(s) {
-	const candidates = meantBy(s, awaitingConfirmation(s));
-	if (candidates.length === 0) return undoCancellation(s) ?? showAppointments(s);
+export function requestConfirm(situation) {
+	const candidates = meantBy(situation, awaitingConfirmation(situation));
+	if (candidates.length === 0) return undoCancellation(situation) ?? showAppointments(situation);
 	const [first] = candidates;
-	if (s.reading.hedged || s.reading.waits) return tell(replies.unconfirmed(s.practice, first));
+	if (situation.reading.hedged || situation.reading.waits)
+		return tell(replies.unconfirmed(situation.practice, first));
 	if (candidates.length > 1)
-		return leadWith(isMistaken(s) && NOT_THAT_DAY, askWhich(s, 'confirm', candidates));
-	return isMistaken(s) ? leadWith(NOT_THAT_DAY, askToAttend(s, first)) : confirm(s, first);
+		return withCorrection(situation, askWhich(situation, 'confirm', candidates));
+	return isMistaken(situation)
+		? withCorrection(situation, askToAttend(situation, first))
+		: confirm(situation, first);
 }
 
-/** `earlier` is a booking under way that turns out to be a move. */
-export function requestMove(s, earlier = null) {
-	if (s.appointments.length === 0) return leadWith(!goalUnderWay(s) && NOTHING_TO_MOVE, book(s));
-	const candidates = meantBy(s, inFocus(s));
+/** A booking under way that turns out to be a move keeps its day, hour and mode. */
+export function requestMove(situation) {
+	const goal = goalUnderWay(situation);
+	if (situation.appointments.length === 0)
+		return leadWith(!goal && replies.NOTHING_TO_MOVE, book(situation));
+	const earlier = goal?.moving ? null : goal;
+	const candidates = meantBy(situation, inFocus(situation));
 	if (candidates.length > 1)
-		return askWhich(s, 'change', candidates, withMessage(s, earlier ?? newGoal(s)));
+		return askWhich(
+			situation,
+			'change',
+			candidates,
+			withMessage(situation, earlier ?? newGoal(situation)),
+		);
 	const [appointment] = candidates;
-	return appointment.id === goalUnderWay(s)?.moving ? book(s) : move(s, appointment, earlier);
-}
-
-function yesOrNo({ message: { tap }, reading, asked, dialogue }) {
-	if (tap) {
-		const isThisQuestion = asked === 'cancel' && tap.subject === dialogue.about.ids[0];
-		return isThisQuestion ? { cancel_yes: 'yes', keep: 'no' }[tap.action] : null;
-	}
-	if (reading.emojiOnly || reading.hedged) return null;
-	// "Confirmo" under "¿Cancelo tu cita?" could mean either thing.
-	if (reading.keyword === 'confirm') return asked === 'attend' ? 'yes' : null;
-	if (reading.keyword === 'cancel') return asked === 'cancel' ? 'yes' : null;
-	const { intent, answer, wish, about, keeps } = reading;
-	if (wish || (about && !fitsWindows(about, dialogue.offered[0]))) return null;
-	if (intent === answer) return answer;
-	if (asked === 'attend') return intent === 'confirm' ? 'yes' : null;
-	if (intent === 'cancel') return answer === 'yes' ? 'yes' : null;
-	return keeps || (intent === 'confirm' && answer !== 'yes') ? 'no' : null;
-}
-
-/** The decision, if this message answers an open question about an appointment. */
-export function answerAboutAppointment(s) {
-	const { asked, dialogue, reading } = s;
-	if (!['cancel', 'attend', 'which'].includes(asked) || s.crossed) return null;
-	const shown = (index) => findShown(s, dialogue.about.ids[index], dialogue.offered[index]);
-
-	if (asked === 'which') {
-		if (reading.intent !== 'choose') return null;
-		const chosen = shown(reading.choice - 1);
-		// The day or hour in the answer names the appointment; it is no wish for a new time.
-		const plain = { ...s, reading: { intent: 'choose' } };
-		return chosen ? ACTIONS[dialogue.about.action](plain, chosen) : staleButton(s);
-	}
-	const answer = yesOrNo(s);
-	if (!answer) return null;
-	const appointment = shown(0);
-	if (!appointment) return staleButton(s);
-	if (answer === 'yes') return (asked === 'cancel' ? cancel : confirm)(s, appointment);
-	return asked === 'cancel'
-		? tell(replies.kept(s.practice, appointment))
-		: askToCancel(s, appointment, true);
+	return appointment.id === goal?.moving ? book(situation) : move(situation, appointment, earlier);
 }

@@ -1,37 +1,49 @@
 // A new patient's first steps: consent, then their name. A day or mode given on the way is kept.
-import { nameQuestion, thanksFor } from '../replies/general.js';
+import { openingLines } from '#schemas/greeting';
+import { DAY } from '#server/clock';
+import { nameQuestion, NO_HURRY, NOTED, thanksFor, WELCOME } from '../replies/general.js';
 import { consentQuestion, contactNotice } from '../replies/privacy.js';
-import { book, newGoal, withMessage } from './booking.js';
-import { factsAskedFor, notUnderstood } from './fallbacks.js';
-import { andThen, ask, leadWith, tell } from './state.js';
+import { book } from './booking.js';
+import { andThen, ask, leadWith, tell } from './decision.js';
+import { factsAskedFor } from './facts.js';
+import { notUnderstood } from './fallbacks.js';
+import { newGoal, withMessage } from './goal.js';
 
-const goalSoFar = (s) => withMessage(s, s.dialogue.goal ?? newGoal(s));
+const goalSoFar = (situation) => situation.dialogue.goal ?? newGoal(situation);
 
 /** Asks, unless the same question went out after this message was written. */
-function askUnlessCrossed(s, asked, reply, lead) {
-	const kept = { dialogue: { goal: goalSoFar(s) } };
-	if (s.crossed && s.asked === asked && !lead) return kept;
-	return andThen({ ...kept, lead }, ask(s, asked, reply));
+function askUnlessCrossed(situation, asked, reply, lead) {
+	const kept = { dialogue: { goal: withMessage(situation, goalSoFar(situation)) } };
+	const isRepeat = situation.asked === asked;
+	if (situation.crossed && isRepeat && !lead) return kept;
+	const noted = isRepeat && (situation.reading.wish || situation.reading.mode) && NOTED;
+	return andThen({ ...kept, lead: lead ?? noted }, ask(situation, asked, reply));
 }
 
-function askConsent(s, lead = factsAskedFor(s)) {
-	const { noticeAt, namedIn } = s.dialogue;
-	const isRepeat = s.asked === 'consent';
-	const question = consentQuestion(s.practice, s.notice, { isRepeat });
-	const dialogue = {
-		noticeAt: noticeAt ?? s.now,
-		namedIn: s.reading.name ? s.message.id : namedIn,
+const hasSeenNotice = ({ asked, now, dialogue }) =>
+	asked === 'consent' || now - dialogue.noticeAt <= DAY;
+
+function askConsent(situation, lead = factsAskedFor(situation)) {
+	const { noticeAt, namedIn } = situation.dialogue;
+	const isRepeat = hasSeenNotice(situation);
+	const question = consentQuestion(situation.practice, situation.notice, { isRepeat });
+	const opening = {
+		lead: !isRepeat && openingLines(situation.practice),
+		dialogue: {
+			noticeAt: isRepeat ? noticeAt : situation.now,
+			namedIn: situation.reading.name ? situation.message.id : namedIn,
+		},
 	};
-	return andThen({ dialogue }, askUnlessCrossed(s, 'consent', question, lead));
+	return andThen(opening, askUnlessCrossed(situation, 'consent', question, lead));
 }
 
-const askName = (s, lead = factsAskedFor(s)) =>
-	askUnlessCrossed(s, 'name', nameQuestion(s.practice), lead);
+const askName = (situation, lead = factsAskedFor(situation)) =>
+	askUnlessCrossed(situation, 'name', nameQuestion(situation.practice), lead);
 
-const takeName = (s, name) =>
+const takeName = (situation, name) =>
 	andThen(
 		{ patient: { name }, lead: thanksFor(name) },
-		leadWith(factsAskedFor(s), book(s, goalSoFar(s))),
+		leadWith(factsAskedFor(situation), book(situation, goalSoFar(situation))),
 	);
 
 function consentAnswer({ message, writtenBy, reading, asked, dialogue }) {
@@ -41,28 +53,34 @@ function consentAnswer({ message, writtenBy, reading, asked, dialogue }) {
 	return asked === 'consent' && !reading.emojiOnly && !reading.hedged ? reading.intent : null;
 }
 
-const isMiss = ({ reading, message }) =>
-	reading.intent === 'other' &&
-	!reading.emojiOnly &&
-	!reading.waits &&
-	message.kind !== 'tap' &&
-	!message.hasCode;
-
-export function seekConsent(s) {
-	const answer = consentAnswer(s);
-	if (answer === 'no')
-		return andThen(tell(contactNotice(s.practice)), { dialogue: { namedIn: null } });
-	if (answer === 'yes') {
-		const name = s.reading.name ?? s.earlierName;
-		return andThen(
-			{ consent: true, dialogue: { namedIn: null } },
-			name ? takeName(s, name) : askName(s),
-		);
-	}
-	return s.asked === 'consent' && isMiss(s) ? notUnderstood(s, askConsent) : askConsent(s);
+/** For a message that is no answer to the open question, which `retry` asks again. */
+function unanswered(situation, retry) {
+	const { reading, message } = situation;
+	if (reading.waits) return retry(situation, situation.crossed ? undefined : NO_HURRY);
+	const isMiss =
+		reading.intent === 'other' && !reading.emojiOnly && message.kind !== 'tap' && !message.hasCode;
+	return isMiss ? notUnderstood(situation, retry) : retry(situation);
 }
 
-export function seekName(s) {
-	if (s.reading.name) return takeName(s, s.reading.name);
-	return s.asked === 'name' && isMiss(s) ? notUnderstood(s, askName) : askName(s);
+export function seekConsent(situation) {
+	const answer = consentAnswer(situation);
+	const settled = { dialogue: { namedIn: null } };
+	if (answer === 'no') return andThen(settled, tell(contactNotice(situation.practice)));
+	if (answer === 'yes') {
+		const name = situation.reading.name ?? situation.earlierName;
+		return andThen(
+			{ ...settled, consent: true },
+			name ? takeName(situation, name) : askName(situation),
+		);
+	}
+	if (situation.asked === 'consent') return unanswered(situation, askConsent);
+	// Thanks after a refusal are a goodbye, not a wish to be asked again.
+	const takesLeave =
+		situation.reading.intent === 'thanks' && hasSeenNotice(situation) && !situation.message.hasCode;
+	return takesLeave ? tell({ text: WELCOME }) : askConsent(situation);
+}
+
+export function seekName(situation) {
+	if (situation.reading.name) return takeName(situation, situation.reading.name);
+	return situation.asked === 'name' ? unanswered(situation, askName) : askName(situation);
 }

@@ -1,5 +1,6 @@
-// A wish is `{ windows, namesDay, namesHour, latest }`, with its windows in epoch milliseconds.
+// A wish is `{ windows, namesDay, namesHour, exact, latest }`, its windows in epoch milliseconds.
 // It may also be relative to an appointment: `sameDay`, `sameHour`, or a `shift`, earlier or later.
+// `hours` keeps a part of the day that was asked for by itself, for whichever day is named next.
 import { DAY, MINUTE } from '#server/clock';
 import { localMidnight, toInstant, toLocal } from '#server/scheduling/zone';
 
@@ -28,15 +29,20 @@ const intersect = (some, others) =>
 			.filter(({ from, to }) => from < to),
 	);
 
+const hoursOnAnyDay = (wish) => (wish.namesHour && !wish.namesDay ? wish.windows : wish.hours);
+
 /** "El martes" and then "en la tarde" is Tuesday afternoon, in either order. */
 export function joinWishes(timezone, earlier, latest) {
 	if (!earlier || !latest) return latest ?? earlier;
 	let within = [];
 	if (!latest.namesDay && earlier.namesDay) within = wholeDays(timezone, earlier.windows);
-	if (!latest.namesHour && earlier.namesHour && !earlier.namesDay) within = earlier.windows;
+	if (!latest.namesHour) within = hoursOnAnyDay(earlier) ?? within;
 	const distinct = [...new Map(within.map((window) => [window.from, window])).values()];
 	const windows = intersect(latest.windows, distinct);
-	return windows.length > 0 ? { ...latest, windows, namesDay: true, namesHour: true } : latest;
+	if (windows.length === 0) return latest;
+	const timed = latest.namesHour ? latest : earlier;
+	const hours = timed.exact ? undefined : hoursOnAnyDay(timed);
+	return { ...latest, windows, hours, namesDay: true, namesHour: true };
 }
 
 export const stillAhead = (wish, now) => (wish?.windows.some(({ to }) => to > now) ? wish : null);

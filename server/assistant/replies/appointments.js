@@ -1,20 +1,19 @@
 import { placeOf } from '#server/wording/appointment-messages';
 import { capitalised, whenOf } from '#server/wording/dates';
-import { appointmentTapId, tapId } from '#server/wording/taps';
-import { timeChoices } from './booking.js';
-import { bookOption } from './general.js';
+import { appointmentTapId } from '#server/wording/taps';
+import { BOOK, buttons, timeChoices } from './options.js';
+
+export const NOT_THAT_DAY = 'No tienes cita en esa fecha u hora.';
+export const NOTHING_TO_MOVE = 'No tienes citas próximas, pero puedo agendarte una.';
 
 const when = (practice, appointment) => whenOf(practice.timezone, appointment.startAt);
 
-const optionsFor = (practice, appointment, titles) =>
-	Object.entries(titles).map(([action, title]) => ({
-		id: appointmentTapId(practice, action, appointment),
-		title,
-	}));
+const optionsFor = (practice, { id, startAt }, titles) => buttons(practice, titles, id, startAt);
 
+/** The appointments that the patient has ahead. */
 export function standing(practice, appointments) {
 	const [only] = appointments;
-	if (!only) return { text: 'No tienes citas próximas.', options: [bookOption(practice)] };
+	if (!only) return { text: 'No tienes citas próximas.', options: buttons(practice, BOOK) };
 	const describe = (appointment) =>
 		`${when(practice, appointment)}${appointment.status === 'confirmed' ? ' (confirmada)' : ''}`;
 	if (appointments.length === 1) {
@@ -31,10 +30,7 @@ export function standing(practice, appointments) {
 			: lines.map((line, index) => `${line}, ${placeOf(practice, appointments[index].mode)}`);
 	return {
 		text: ['Tus próximas citas:', ...withPlaces].join('\n'),
-		options: [
-			{ id: tapId(practice, 'change'), title: 'Cambiar una' },
-			{ id: tapId(practice, 'cancel'), title: 'Cancelar una' },
-		],
+		options: buttons(practice, { change: 'Cambiar una', cancel: 'Cancelar una' }),
 	};
 }
 

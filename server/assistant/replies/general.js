@@ -1,82 +1,32 @@
-import { minutesOfDay, WEEKDAY_NAMES } from '#schemas/availability';
-import { capitalised, clockTime } from '#server/wording/dates';
-import { tapId } from '#server/wording/taps';
+import { BOOK, buttons } from './options.js';
 
 export const NOT_UNDERSTOOD = 'Perdón, no te entendí.';
 export const PLEASE_TYPE =
 	'Solo puedo leer texto, no audios ni adjuntos. Por favor escribe tu mensaje o toca una opción.';
 export const STALE_BUTTON = 'Esa opción ya no está vigente.';
 export const TO_BE_SURE = 'Para no equivocarme, responde sí o no.';
-export const WHICH_ONE = 'Solo me falta saber cuál horario prefieres.';
 export const NO_HURRY = 'Claro, aquí te espero.';
-export const NOT_THAT_DAY = 'No tienes cita en esa fecha u hora.';
-export const LEFT_AS_IS = 'De acuerdo, no hice ningún cambio.';
+export const NOTED = 'Lo tomo en cuenta para buscarte horario.';
+export const LEFT_AS_IS = 'De acuerdo, lo dejamos así.';
+export const HELLO = '¡Hola!';
 export const WELCOME = 'Con gusto. Aquí estoy si necesitas algo más.';
+
+const HUMAN = { human: 'Hablar con alguien' };
 
 export const thanksFor = (name) => `Gracias, ${name}.`;
 
-export const bookOption = (practice) => ({ id: tapId(practice, 'book'), title: 'Agendar cita' });
-
-export const humanOption = (practice) => ({
-	id: tapId(practice, 'human'),
-	title: 'Hablar con alguien',
-});
+export const bookedUnder = (name) => `Las citas de este número quedan a nombre de ${name}.`;
 
 export const menu = (practice, hasAppointments) => ({
-	text: '¿En qué te ayudo? Puedo agendar, cambiar o cancelar tu cita.',
-	options: [
-		bookOption(practice),
-		...(hasAppointments ? [{ id: tapId(practice, 'mine'), title: 'Ver mis citas' }] : []),
-		humanOption(practice),
-	],
+	text: 'Soy el asistente automático y puedo agendar, cambiar o cancelar tu cita. ¿En qué te ayudo?',
+	options: buttons(practice, {
+		...BOOK,
+		...(hasAppointments && { mine: 'Ver mis citas' }),
+		...HUMAN,
+	}),
 });
 
 export const nameQuestion = (practice) => ({
 	text: '¿A nombre de quién agendo? Escribe el nombre y apellido.',
-	options: [humanOption(practice)],
+	options: buttons(practice, HUMAN),
 });
-
-const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
-
-/** One line for each run of days with the same hours. */
-function weeklyHours(windows) {
-	const runs = [];
-	for (const weekday of MONDAY_FIRST) {
-		const hours = windows
-			.filter((window) => window.weekday === weekday)
-			.sort((one, other) => one.start.localeCompare(other.start))
-			.map(
-				({ start, end }) => `${clockTime(minutesOfDay(start))} a ${clockTime(minutesOfDay(end))}`,
-			)
-			.join(' y ');
-		if (runs.at(-1)?.hours === hours) runs.at(-1).days.push(WEEKDAY_NAMES[weekday]);
-		else runs.push({ hours, days: [WEEKDAY_NAMES[weekday]] });
-	}
-	return runs
-		.filter(({ hours }) => hours)
-		.map(({ days, hours }) => {
-			const span = days.length > 2 ? `${days[0]} a ${days.at(-1)}` : days.join(' y ');
-			return `${capitalised(span)}: ${hours}`;
-		});
-}
-
-export function modesOffered({ modes }) {
-	if (modes.length > 1) return 'Hay citas presenciales y en línea.';
-	return modes[0] === 'online'
-		? 'Las citas son solo en línea.'
-		: 'Las citas son solo presenciales.';
-}
-
-const FACTS = {
-	// An online practice's address is only for its privacy notice, and may be a home.
-	address: (practice) =>
-		practice.modes.includes('in_person')
-			? `El consultorio está en ${practice.address}`
-			: modesOffered(practice),
-	hours: ({ windows }) => ['Horario de atención:', ...weeklyHours(windows)].join('\n'),
-	modes: modesOffered,
-	duration: ({ slotMinutes }) => `Cada cita dura ${slotMinutes} minutos.`,
-};
-
-export const practiceFacts = (practice, topics = ['address', 'hours', 'modes']) =>
-	[...new Set(topics.map((topic) => FACTS[topic](practice)))].join('\n\n');

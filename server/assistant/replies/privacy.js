@@ -1,6 +1,5 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
-import { openingLines } from '#schemas/greeting';
-import { tapId } from '#server/wording/taps';
+import { buttons } from './options.js';
 
 export const STOPPED =
 	'Listo, no te enviaremos más recordatorios ni avisos. Si cambias de opinión, escribe ALTA.';
@@ -14,20 +13,21 @@ const shortNotice = ({ address, url }) =>
 
 export function consentQuestion(practice, notice, { isRepeat }) {
 	const text = isRepeat
-		? `Para continuar necesito que aceptes el aviso de privacidad: ${notice.url}`
-		: `${openingLines(practice)}\n\n${shortNotice(notice)}`;
+		? `Para agendar necesito tu permiso para usar tus datos, como explica el aviso de privacidad: ${notice.url}`
+		: shortNotice(notice);
 	return {
 		text: `${text}\n\n¿Aceptas?`,
-		options: [
-			{ id: tapId(practice, 'accept'), title: 'Acepto' },
-			{ id: tapId(practice, 'refuse'), title: 'No acepto' },
-		],
+		options: buttons(practice, { accept: 'Acepto', refuse: 'No acepto' }),
 	};
 }
 
-export function contactNotice({ displayName, contactPhone, address }) {
+export function contactNotice({ displayName, contactPhone, address, modes }) {
 	const phone = contactPhone && parsePhoneNumberFromString(contactPhone).formatNational();
-	const ways = [phone && `al ${phone}`, address && `en ${address}`].filter(Boolean).join(' o ');
+	// An online practice's address may be a home.
+	const office = modes.includes('in_person') && address;
+	const ways = [phone && `al ${phone}`, office && `en ${office}`].filter(Boolean).join(' o ');
 	const contact = ['contacta directamente a', displayName, ways].filter(Boolean).join(' ');
-	return { text: `Entendido. Sin tu consentimiento no puedo agendar por aquí; ${contact}.` };
+	return {
+		text: `Entendido. Sin tu consentimiento no puedo agendar por aquí; ${contact.replace(/\.$/, '')}.`,
+	};
 }

@@ -16,9 +16,9 @@ export const emergency = (practice) => ({
 
 export const HANDOFF = {
 	clinical: (practice) =>
-		`No puedo orientarte sobre temas de salud. Ya le avisé a ${nameOf(practice)}, quien te responderá personalmente por aquí. Si es una emergencia, llama al 911.`,
+		`Soy un asistente automático y no puedo orientarte sobre temas de salud, pero ya le avisé a ${nameOf(practice)}, quien te responderá personalmente por aquí. Si es una emergencia, llama al 911.`,
 	requested: (practice) =>
-		`Ya le avisé a ${nameOf(practice)}, quien te responderá por aquí en cuanto pueda.`,
+		`Ya le avisé a ${nameOf(practice)}, quien te responderá por aquí en cuanto pueda. Mientras tanto dejo de contestar yo, pero le llegará todo lo que escribas.`,
 	complaint: (practice) =>
 		`Lamento lo ocurrido. Ya le pasé tu mensaje a ${nameOf(practice)}, quien te responderá por aquí.`,
 	unclear: (practice) =>

@@ -1,0 +1,78 @@
+// What is said once a decision's action has been carried out.
+import { chooseOffer } from '#server/scheduling/offer';
+import { bookableRange } from '#server/scheduling/slots';
+import { appointmentMessage } from '#server/wording/appointment-messages';
+import { confirmed } from '../replies/appointments.js';
+import * as replies from '../replies/booking.js';
+import { showAfresh } from './booking.js';
+import { andThen, ask, leadWith, tell } from './decision.js';
+import { namesSomeoneElse } from './facts.js';
+import { handOff, staleButton, tryLater } from './fallbacks.js';
+import { changesMode } from './goal.js';
+
+/** A move is announced once. A further appointment is pointed out in every list. */
+function purposeOfList(situation, { goal, moving }) {
+	const { practice, appointments, patient, dialogue } = situation;
+	if (moving) {
+		const isKnown =
+			situation.asked === 'slot' && !situation.interrupted && dialogue.goal?.id === goal.id;
+		return !isKnown && replies.letUsMove(practice, moving);
+	}
+	const name = !namesSomeoneElse(situation) && patient.name;
+	return appointments.length > 0 && replies.alreadyBooked(practice, appointments, name);
+}
+
+function afterOffer(situation, action, free) {
+	const { practice } = situation;
+	const { goal, moving } = action;
+	const others = free.filter((start) => start !== moving?.startAt || changesMode(goal, moving));
+	if (others.length === 0) return leadWith(replies.NO_SLOTS, handOff(situation, 'requested'));
+
+	const { fit, slots } = chooseOffer(others, { ...goal, timezone: practice.timezone });
+	const lastStart = bookableRange(practice, situation.now).to;
+	const isBeyond = fit === 'nearest' && goal.wish.windows.every(({ from }) => from > lastStart);
+	const list = {
+		slots,
+		purpose: purposeOfList(situation, action),
+		mayMeanMove: !moving && situation.appointments.length > 0,
+	};
+	const asking = ask(situation, 'slot', replies.slotQuestion(practice, goal, { ...list, fit }), {
+		offered: slots,
+		goal: fit === 'again' ? { ...goal, seen: [] } : goal,
+		// "No tengo lugar" answers this message alone, so it is left out when the list is repeated.
+		question: replies.slotQuestion(practice, goal, list),
+	});
+	return leadWith(isBeyond && replies.openUntil(practice, lastStart), asking);
+}
+
+/** Said only once the calendar event exists. */
+function afterTaking({ practice }, { moving }, appointment) {
+	const hasNewTime = moving && moving.startAt !== Number(appointment.startAt);
+	const receipt = appointmentMessage(hasNewTime ? 'moved' : 'booked', practice, appointment);
+	// A receipt that failed must not be sent again once the appointment has changed or begun.
+	const posting = { appointmentId: appointment.id, expiresAt: appointment.startAt };
+	return andThen(tell(receipt), { posting, flag: false, dialogue: { cancelled: null } });
+}
+
+function afterCancelling({ practice, now }, appointment) {
+	const cancelled = { start: Number(appointment.startAt), mode: appointment.mode, at: now };
+	const receipt = appointmentMessage('cancelled', practice, appointment);
+	return andThen(tell(receipt), { dialogue: { cancelled } });
+}
+
+export function afterAction(situation, action, { free, appointment, problem, calendarFailed }) {
+	if (calendarFailed) return tryLater();
+	if (action.type === 'offer') return afterOffer(situation, action, free);
+	if (problem) return leadWith(replies.SLOT_GONE, showAfresh(situation, action.goal));
+	if (!appointment) {
+		// It changed between our reading and our writing, so what we read of it is no longer true.
+		const changed = (action.appointment ?? action.moving)?.id;
+		return staleButton({
+			...situation,
+			appointments: situation.appointments.filter(({ id }) => id !== changed),
+		});
+	}
+	if (action.type === 'take') return afterTaking(situation, action, appointment);
+	if (action.type === 'confirm') return tell(confirmed(situation.practice, appointment));
+	return afterCancelling(situation, appointment);
+}
