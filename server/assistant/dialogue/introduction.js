@@ -1,7 +1,7 @@
 // A new patient's first steps: consent, then their name. A day or mode given on the way is kept.
 import { openingLines } from '#schemas/greeting';
 import { DAY } from '#server/clock';
-import { nameQuestion, NO_HURRY, NOTED, thanksFor, WELCOME } from '../replies/general.js';
+import { farewell, nameQuestion, NO_HURRY, NOTED, thanksFor } from '../replies/general.js';
 import { consentQuestion, contactNotice } from '../replies/privacy.js';
 import { book } from './booking.js';
 import { andThen, ask, leadWith, tell } from './decision.js';
@@ -77,7 +77,7 @@ export function seekConsent(situation) {
 	// Thanks after a refusal are a goodbye, not a wish to be asked again.
 	const takesLeave =
 		situation.reading.intent === 'thanks' && hasSeenNotice(situation) && !situation.message.hasCode;
-	return takesLeave ? tell({ text: WELCOME }) : askConsent(situation);
+	return takesLeave ? tell(farewell(situation.practice)) : askConsent(situation);
 }
 
 export function seekName(situation) {

@@ -10,21 +10,19 @@ import { namesSomeoneElse } from './facts.js';
 import { handOff, staleButton, tryLater } from './fallbacks.js';
 import { changesMode } from './goal.js';
 
-/** A move is announced once. A further appointment is pointed out in every list. */
-function purposeOfList(situation, { goal, moving }) {
-	const { practice, appointments, patient, dialogue } = situation;
-	if (moving) {
-		const isKnown =
-			situation.asked === 'slot' && !situation.interrupted && dialogue.goal?.id === goal.id;
-		return !isKnown && replies.letUsMove(practice, moving);
-	}
+function purposeOfList(situation, moving) {
+	const { practice, appointments, patient } = situation;
+	if (moving) return replies.letUsMove(practice, moving);
 	const name = !namesSomeoneElse(situation) && patient.name;
 	return appointments.length > 0 && replies.alreadyBooked(practice, appointments, name);
 }
 
-function afterOffer(situation, action, free) {
+/** A move is announced once, whereas a further appointment is pointed out in every list. */
+const continuesMove = ({ asked, interrupted, dialogue }, goal) =>
+	goal.moving && asked === 'slot' && !interrupted && dialogue.goal?.id === goal.id;
+
+function afterOffer(situation, { goal, moving }, free) {
 	const { practice } = situation;
-	const { goal, moving } = action;
 	const others = free.filter((start) => start !== moving?.startAt || changesMode(goal, moving));
 	if (others.length === 0) return leadWith(replies.NO_SLOTS, handOff(situation, 'requested'));
 
@@ -33,13 +31,15 @@ function afterOffer(situation, action, free) {
 	const isBeyond = fit === 'nearest' && goal.wish.windows.every(({ from }) => from > lastStart);
 	const list = {
 		slots,
-		purpose: purposeOfList(situation, action),
+		purpose: purposeOfList(situation, moving),
 		mayMeanMove: !moving && situation.appointments.length > 0,
 	};
-	const asking = ask(situation, 'slot', replies.slotQuestion(practice, goal, { ...list, fit }), {
+	const purpose = !continuesMove(situation, goal) && list.purpose;
+	const reply = replies.slotQuestion(practice, goal, { ...list, purpose, fit });
+	const asking = ask(situation, 'slot', reply, {
 		offered: slots,
 		goal: fit === 'again' ? { ...goal, seen: [] } : goal,
-		// "No tengo lugar" answers this message alone, so it is left out when the list is repeated.
+		// When repeated, the list must stand alone: with its purpose, and with no "No tengo lugar".
 		question: replies.slotQuestion(practice, goal, list),
 	});
 	return leadWith(isBeyond && replies.openUntil(practice, lastStart), asking);

@@ -115,7 +115,8 @@ function onText(situation) {
 	if (secondThoughts) return secondThoughts;
 	if (intent in INTENTS) return INTENTS[intent](situation);
 	if (situation.message.kind === 'tap') return staleButton(situation);
-	return situation.message.hasCode ? onBook(situation) : notUnderstood(situation);
+	if (situation.message.hasCode) return onBook(situation);
+	return situation.reading.name ? askAgain(situation) : notUnderstood(situation);
 }
 
 export function handleRequest(situation) {

@@ -17,6 +17,8 @@ export const thanksFor = (name) => `Gracias, ${name}.`;
 
 export const bookedUnder = (name) => `Las citas de este número quedan a nombre de ${name}.`;
 
+export const farewell = (practice) => ({ text: WELCOME, options: buttons(practice, BOOK) });
+
 export const menu = (practice, hasAppointments) => ({
 	text: 'Soy el asistente automático y puedo agendar, cambiar o cancelar tu cita. ¿En qué te ayudo?',
 	options: buttons(practice, {
