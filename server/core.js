@@ -1,6 +1,7 @@
 import { openDatabase } from '#server/db/database';
+import { createEvents } from '#server/db/events';
 import { openQueue } from '#server/db/queue';
-import { createTransact } from '#server/db/transaction';
+import { createTransactions } from '#server/db/transaction';
 import { createPushClient } from '#server/services/expo-push';
 import { createGoogle } from '#server/services/google/client';
 import { createWhatsAppClient } from '#server/services/whatsapp/client';
@@ -20,6 +21,7 @@ export async function openCore({ kind, settings, engine, clock, log }) {
 		await engine.close();
 		throw error;
 	}
+	const events = createEvents({ db, listen: engine.listen, log });
 	const timeoutMs = settings.serviceTimeoutMs;
 
 	return {
@@ -29,8 +31,8 @@ export async function openCore({ kind, settings, engine, clock, log }) {
 		log,
 		db,
 		queue,
-		listen: engine.listen,
-		transact: createTransact({ db, queue, clock }),
+		events,
+		...createTransactions({ db, queue, events, clock }),
 		keys: createKeys(settings.secretKey),
 		whatsapp: createWhatsAppClient({
 			baseUrl: settings.whatsappApiUrl,
@@ -52,6 +54,7 @@ export async function openCore({ kind, settings, engine, clock, log }) {
 			accessToken: settings.expoAccessToken ?? null,
 		}),
 		async close() {
+			await events.allSent();
 			await queue.close();
 			await engine.close();
 		},

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
+import { compiledOnce } from '#server/db/compiled';
 
-const selectPractices = (db) =>
+export const selectPractices = (db) =>
 	db
 		.selectFrom('professionals as p')
 		.leftJoin('entitlements as e', 'e.professionalId', 'p.id')
@@ -12,9 +13,10 @@ const selectPractices = (db) =>
 		.select(['c.googleSub as calendarSub', 'c.sealedRefreshToken'])
 		.select(['a.windows', 'a.slotMinutes', 'a.bufferMinutes', 'a.minNoticeHours', 'a.horizonDays']);
 
+const practicesWithId = compiledOnce((db, { id }) => selectPractices(db).where('p.id', '=', id));
+
 /** A practice is a professional with their entitlement, calendar connection and availability. */
-export const loadPractice = (db, id) =>
-	selectPractices(db).where('p.id', '=', id).executeTakeFirst();
+export const loadPractice = async (db, id) => (await practicesWithId(db, { id }))[0];
 
 export const practicesWithCodes = (db, linkCodes) =>
 	selectPractices(db)

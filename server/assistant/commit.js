@@ -2,6 +2,7 @@ import { MESSAGE_LENGTH } from '#schemas/message';
 import { raiseAlert } from '#server/alerts/raise';
 import { openHandoff, setFlag } from '#server/conversations/attention';
 import { recordMessage } from '#server/conversations/messages';
+import { compiledOnce } from '#server/db/compiled';
 import { noWait } from '#server/db/no-wait';
 import { postMessage } from '#server/outbox/post';
 import { losesOptions } from '#server/outbox/window';
@@ -66,18 +67,21 @@ function replyContents(practice, { lead, reply: { fixed, ...reply } }, hasOtherP
 	return [{ text: named(lead) }, { ...reply, text: named(reply.text) }];
 }
 
+const saveDialogue = compiledOnce((db, { id, ...changes }) =>
+	db.updateTable('conversations').set(changes).where('id', '=', id).modifyEnd(noWait),
+);
+
 /** Writes down a finished decision. */
 export async function commitDecision(tx, s, thread, decision, { hasOtherPractices }) {
 	const { conversationId } = thread;
 	const dialogue = { ...s.dialogue, ...decision.dialogue };
 	// A question counts as asked from the moment that its message is queued.
 	if (decision.reply && decision.dialogue?.askedAt) dialogue.askedAt = tx.now.getTime();
-	await tx.db
-		.updateTable('conversations')
-		.set({ dialogue: JSON.stringify(dialogue), phoneNumberId: s.message.phoneNumberId })
-		.where('id', '=', conversationId)
-		.modifyEnd(noWait)
-		.execute();
+	await saveDialogue(tx.db, {
+		id: conversationId,
+		dialogue: JSON.stringify(dialogue),
+		phoneNumberId: s.message.phoneNumberId,
+	});
 	await savePatient(tx, s, thread, decision);
 	if (decision.flag !== undefined) await setFlag(tx, thread, decision.flag);
 	if (decision.handoff) await openHandoff(tx, thread, decision.handoff);

@@ -23,6 +23,13 @@ async function threadQuoted(db, threads, quotedId) {
 	return threads.find(({ conversationId }) => conversationId === quoted?.conversationId);
 }
 
+/** A button's code is nearly always that of a practice that came with the person's threads. */
+function practicesCoded(db, codes, threads) {
+	const own = threads.map(({ practice }) => practice);
+	const isOwn = (code) => own.some(({ linkCode }) => linkCode === code);
+	return codes.every(isOwn) ? own : practicesWithCodes(db, codes);
+}
+
 /**
  * Resolves the `practice`, if it can be told, and the message's `text` without link codes. With
  * `answersWhich`, the message only says whose the messages that we are holding are.
@@ -30,16 +37,14 @@ async function threadQuoted(db, threads, quotedId) {
 export async function findPractice(db, message, threads, now) {
 	const { tap } = message;
 	const codes = tap ? [tap.linkCode] : possibleCodes(message.text);
-	const coded = codes.length > 0 ? await practicesWithCodes(db, codes) : [];
+	const coded = await practicesCoded(db, codes, threads);
 	const known = codes.filter((code) => coded.some(({ linkCode }) => linkCode === code));
 	const found = { text: withoutCodes(message.text, known), hasCode: !tap && known.length > 0 };
-	const inThread = async ({ professionalId }, more) => ({
-		...found,
-		...more,
-		practice: await loadPractice(db, professionalId),
-	});
+	const inThread = ({ practice }, more) => ({ ...found, ...more, practice });
 
-	if (message.professionalId) return inThread(message);
+	if (message.professionalId) {
+		return { ...found, practice: await loadPractice(db, message.professionalId) };
+	}
 	const quoted = !tap && (await threadQuoted(db, threads, message.quotedId));
 	if (quoted) return inThread(quoted);
 	if (known.length > 0) {

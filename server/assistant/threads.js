@@ -1,37 +1,50 @@
 import { sql } from 'kysely';
+import { LIVE_STATUSES } from '#schemas/appointment';
+import { selectPractices } from '#server/accounts/practice';
+import { compiledOnce } from '#server/db/compiled';
 
-/**
- * A person's thread with each of their practices, oldest first, with the appointments ahead.
- * `remindedAt` is when a reminder for an appointment's present time last went out.
- */
+const milliseconds = (instant) => sql`extract(epoch from ${sql.raw(instant)}) * 1000`;
+
+// `remindedAt` is when a reminder for an appointment's present time last went out.
+const appointmentsAhead = (now) => sql`array(
+	select json_build_object(
+		'id', v.id, 'mode', v.mode, 'status', v.status, 'source', v.source,
+		'calendarEventId', v.calendar_event_id, 'startAt', ${milliseconds('v.start_at')},
+		'remindedAt', (
+			select ${milliseconds('max(r.sent_at)')} from reminders r
+			where r.appointment_id = v.id and r.for_start_at = v.start_at
+		)
+	)
+	from appointments v
+	where v.patient_id = patient.id and v.start_at > ${now} and v.status = any(${LIVE_STATUSES})
+	order by v.start_at
+)`;
+
+const practicesWithThread = compiledOnce((db, { personId, now }) =>
+	selectPractices(db)
+		.innerJoin('patients as patient', 'patient.professionalId', 'p.id')
+		.innerJoin('conversations as chat', 'chat.patientId', 'patient.id')
+		.select(
+			sql`json_build_object(
+				'professionalId', p.id, 'displayName', p.display_name, 'linkCode', p.link_code,
+				'personId', patient.person_id, 'patientId', patient.id, 'name', patient.name,
+				'consentAt', ${milliseconds('patient.consent_at')},
+				'assistantPaused', patient.assistant_paused,
+				'conversationId', chat.id, 'handoffReason', chat.handoff_reason, 'dialogue', chat.dialogue,
+				'patientWroteAt', ${milliseconds('chat.patient_wrote_at')},
+				'practiceWroteAt', ${milliseconds('chat.practice_wrote_at')},
+				'appointments', ${appointmentsAhead(now)}
+			)`.as('thread'),
+		)
+		.where('patient.personId', '=', personId)
+		.orderBy('patient.createdAt')
+		.orderBy('patient.id'),
+);
+
+/** A person's threads, oldest first, each with its `practice` and the `appointments` ahead. */
 export async function loadThreads(db, personId, now) {
-	const { rows } = await sql`
-		select
-			p.id as patient_id, p.professional_id, p.person_id, p.name, p.consent_at, p.assistant_paused,
-			c.id as conversation_id, c.handoff_reason, c.dialogue, c.patient_wrote_at, c.practice_wrote_at,
-			o.display_name, o.link_code,
-			array(
-				select json_build_object(
-					'id', a.id, 'mode', a.mode, 'status', a.status, 'source', a.source,
-					'calendarEventId', a.calendar_event_id,
-					'startAt', extract(epoch from a.start_at) * 1000,
-					'remindedAt', (
-						select extract(epoch from max(r.sent_at)) * 1000 from reminders r
-						where r.appointment_id = a.id and r.for_start_at = a.start_at
-					)
-				)
-				from appointments a
-				where a.patient_id = p.id and a.start_at > ${new Date(now)}
-					and a.status in ('booked', 'confirmed', 'moved')
-				order by a.start_at
-			) as appointments
-		from patients p
-		join conversations c on c.patient_id = p.id
-		join professionals o on o.id = p.professional_id
-		where p.person_id = ${personId}
-		order by p.created_at, p.id
-	`.execute(db);
-	return rows;
+	const rows = await practicesWithThread(db, { personId, now: new Date(now) });
+	return rows.map(({ thread, ...practice }) => ({ ...thread, practice }));
 }
 
 /** Before consent a patient is only a way to reach someone, and their messages. */

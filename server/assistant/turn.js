@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { compiledOnce } from '#server/db/compiled';
 import { releaseHeld } from '#server/outbox/post';
 import { windowOpenUntil } from '#server/outbox/window';
 import { readTap } from '#server/wording/taps';
@@ -15,16 +16,20 @@ import { answerUnplaced, dropExpiredHeld, placeHeld } from './unplaced.js';
 const FAILURES_BEFORE_HANDOFF = 4;
 const FAILURES_BEFORE_SKIPPING = 12;
 
-async function waitingMessages(db, personId) {
-	const { rows } = await sql`
+const waitingMessages = compiledOnce(
+	(_, { personId }) => sql`
 		select i.*, w.phone_number_id, w.paced_until, w.window_opened_at,
 			exists (select from outbox where person_id = w.id and state = 'held') as has_held_replies
 		from inbound i join persons w on w.id = i.person_id
 		where i.person_id = ${personId} and i.failures < ${FAILURES_BEFORE_SKIPPING}
 		order by i.sent_at, i.seq
-	`.execute(db);
-	return rows;
-}
+	`,
+);
+
+// Only one worker can delete the row, even if the queue gave the job to two.
+const takeMessage = compiledOnce((db, { id }) =>
+	db.deleteFrom('inbound').where('id', '=', id).returning('id'),
+);
 
 /** Decides, going to Google as often as that needs. What is left of the action needs a commit. */
 async function deliberate(core, s) {
@@ -58,9 +63,8 @@ async function takeTurn(core, inbound) {
 	const decision = await deliberate(core, s);
 
 	await commit(async (tx) => {
-		// Only one worker can delete the row, even if the queue gave the job to two.
-		const taken = await tx.db.deleteFrom('inbound').where('id', '=', inbound.id).executeTakeFirst();
-		if (taken.numDeletedRows === 0n) return;
+		const [taken] = await takeMessage(tx.db, { id: inbound.id });
+		if (!taken) return;
 		const { action } = decision;
 		const finished = action
 			? resume(s, decision, { appointment: await changeAppointment(tx, practice, action) })
@@ -75,7 +79,7 @@ async function takeTurn(core, inbound) {
 /** The handler of the 'turns' queue: answers one person's messages, in the order written. */
 export async function takeTurns(core, personId) {
 	for (;;) {
-		const waiting = await waitingMessages(core.db, personId);
+		const waiting = await waitingMessages(core.db, { personId });
 		const held = waiting.filter(({ awaitsPractice }) => awaitsPractice);
 		const next = waiting.find(({ awaitsPractice }) => !awaitsPractice);
 		if (!next) return held.length > 0 && core.transact((tx) => dropExpiredHeld(tx, held));

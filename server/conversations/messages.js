@@ -1,19 +1,23 @@
+import { compiledOnce } from '#server/db/compiled';
 import { noWait } from '#server/db/no-wait';
+
+const insertMessage = compiledOnce((db, { now, patientWroteAt, practiceWroteAt, ...message }) =>
+	db
+		.with('touched', (db) =>
+			db
+				.updateTable('conversations')
+				.set({ lastMessageAt: now, patientWroteAt, practiceWroteAt })
+				.where('id', '=', message.conversationId),
+		)
+		.insertInto('messages')
+		.values({ createdAt: now, ...message })
+		.modifyEnd(noWait),
+);
 
 /** Adds a message to a thread, and moves the thread to the top of the Inbox. */
 export async function recordMessage(tx, { professionalId, conversationId }, message) {
 	const wroteAt = message.sender === 'patient' ? 'patientWroteAt' : 'practiceWroteAt';
-	await tx.db
-		.with('touched', (db) =>
-			db
-				.updateTable('conversations')
-				.set({ lastMessageAt: tx.now, [wroteAt]: tx.now })
-				.where('id', '=', conversationId),
-		)
-		.insertInto('messages')
-		.values({ conversationId, createdAt: tx.now, ...message })
-		.modifyEnd(noWait)
-		.execute();
+	await insertMessage(tx.db, { conversationId, now: tx.now, [wroteAt]: tx.now, ...message });
 	tx.announce(professionalId, 'message:new', { conversationId, messageId: message.id });
 }
 

@@ -11,22 +11,32 @@ const MOST_PREPARED = 1000;
 const statementNames = new Map();
 
 /** Planning a small query costs more than running it, so each is prepared once per connection. */
-function prepared(text, values) {
-	if (!values?.length) return { text };
+function nameOf(text, values) {
+	if (!values?.length) return undefined;
 	if (!statementNames.has(text) && statementNames.size < MOST_PREPARED) {
 		statementNames.set(text, `citas_${statementNames.size}`);
 	}
-	return { name: statementNames.get(text), text, values };
+	return statementNames.get(text);
 }
+
+const run = (client, text, values) =>
+	new Promise((resolve, reject) => {
+		// Given as options, the name would make pg copy them all, property by property.
+		const query = new pg.Query(text, values, (error, result) =>
+			error ? reject(error) : resolve(result),
+		);
+		query.name = nameOf(text, values);
+		client.query(query);
+	});
 
 function forKysely(client) {
 	let unreported;
 
-	function sendAhead(statement) {
+	function sendAhead(text, values) {
 		const { stream } = client.connection;
 		stream.cork();
 		process.nextTick(() => stream.uncork());
-		client.query(statement).catch((error) => (unreported ??= error));
+		run(client, text, values).catch((error) => (unreported ??= error));
 		return { rows: [] };
 	}
 
@@ -40,9 +50,8 @@ function forKysely(client) {
 	return {
 		release: (error) => client.release(error),
 		query(text, values) {
-			const statement = prepared(text, values);
-			if (text === 'begin' || text.endsWith(NO_WAIT)) return sendAhead(statement);
-			const result = client.query(statement);
+			if (text === 'begin' || text.endsWith(NO_WAIT)) return sendAhead(text, values);
+			const result = run(client, text, values);
 			return text === 'rollback' ? result : result.finally(reportEarlierFailure);
 		},
 	};
@@ -78,7 +87,7 @@ export function connectPostgres(connectionString, log) {
 		pool: { connect: () => pool.connect().then(forKysely) },
 		listen,
 		async executeSql(text, values) {
-			const results = [await pool.query(prepared(text, values))].flat();
+			const results = [await pool.query({ name: nameOf(text, values), text, values })].flat();
 			return { rows: results.flatMap((result) => result.rows) };
 		},
 		async close() {

@@ -1,16 +1,19 @@
 import { sql } from 'kysely';
+import { compiledOnce } from './compiled.js';
+
+const keepEarliest = compiledOnce(
+	(_, { timers }) => sql`
+		insert into timers (queue, key, due_at)
+		select queue, key, min("dueAt")
+		from jsonb_to_recordset(${timers}::jsonb) as wanted(queue text, key text, "dueAt" timestamptz)
+		group by queue, key order by queue, key
+		on conflict (queue, key) do update set due_at = least(timers.due_at, excluded.due_at)
+	`,
+);
 
 /** A key keeps only its earliest timer: its handler, once woken, says when it is next needed. */
 export async function setTimers(db, timers) {
-	if (timers.length === 0) return;
-	await sql`
-		insert into timers (queue, key, due_at)
-		select queue, key, min("dueAt")
-		from jsonb_to_recordset(${JSON.stringify(timers)}::jsonb)
-			as wanted(queue text, key text, "dueAt" timestamptz)
-		group by queue, key order by queue, key
-		on conflict (queue, key) do update set due_at = least(timers.due_at, excluded.due_at)
-	`.execute(db);
+	if (timers.length > 0) await keepEarliest(db, { timers: JSON.stringify(timers) });
 }
 
 /** Each queue's earliest timer, or null. */

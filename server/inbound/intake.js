@@ -1,26 +1,32 @@
+import { compiledOnce } from '#server/db/compiled';
 import { noWait } from '#server/db/no-wait';
 import { applyStatus } from '#server/outbox/statuses';
 import { changeIdentity, notePersonWrote } from '#server/patients/persons';
 
+const remember = compiledOnce((db, values) =>
+	db
+		.insertInto('seenMessages')
+		.values(values)
+		.onConflict((conflict) => conflict.doNothing())
+		.returning('hash'),
+);
+
 /** WhatsApp delivers some webhooks twice, and the copies may race. */
 async function isFirstCopy(tx, keys, id) {
-	const { numInsertedOrUpdatedRows } = await tx.db
-		.insertInto('seenMessages')
-		.values({ hash: keys.hash('message id', id), seenAt: tx.now })
-		.onConflict((conflict) => conflict.doNothing())
-		.executeTakeFirst();
-	return numInsertedOrUpdatedRows > 0n;
+	const added = await remember(tx.db, { hash: keys.hash('message id', id), seenAt: tx.now });
+	return added.length > 0;
 }
 
+const insertInbound = compiledOnce((db, values) =>
+	db.insertInto('inbound').values(values).modifyEnd(noWait),
+);
+
 async function storeMessage(tx, message) {
-	const { id, kind, text, tapId, quotedId } = message;
+	const { id: waMessageId, kind, text, tapId, quotedId } = message;
 	const sentAt = new Date(Math.min(message.sentAt, tx.now));
 	const personId = await notePersonWrote(tx, { ...message, sentAt });
-	await tx.db
-		.insertInto('inbound')
-		.values({ personId, waMessageId: id, kind, text, tapId, quotedId, sentAt, receivedAt: tx.now })
-		.modifyEnd(noWait)
-		.execute();
+	const content = { waMessageId, kind, text, tapId, quotedId };
+	await insertInbound(tx.db, { personId, ...content, sentAt, receivedAt: tx.now });
 	tx.enqueue('turns', personId);
 }
 

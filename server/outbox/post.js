@@ -1,11 +1,32 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { recordMessage } from '#server/conversations/messages';
+import { compiledOnce } from '#server/db/compiled';
 import { noWait } from '#server/db/no-wait';
 import { PERSON_BURST, PERSON_INTERVAL } from './pace.js';
 import { PURPOSES } from './purposes.js';
 
 const milliseconds = (count) => sql.raw(`interval '${count} milliseconds'`);
+
+/** A row is due as soon as WhatsApp's pace for that person allows one more message. */
+const insertPaced = compiledOnce((db, row) =>
+	db
+		.with('paced', (db) =>
+			db
+				.updateTable('persons')
+				.set({
+					pacedUntil: sql`greatest(paced_until, ${row.createdAt}) + ${milliseconds(PERSON_INTERVAL)}`,
+				})
+				.where('id', '=', row.personId)
+				.returning('pacedUntil'),
+		)
+		.insertInto('outbox')
+		.values({
+			...row,
+			dueAt: sql`(select paced_until from paced) - ${milliseconds(PERSON_BURST * PERSON_INTERVAL)}`,
+		})
+		.modifyEnd(noWait),
+);
 
 /**
  * The only way to write to a person; the message leaves after the commit. `to` has a `personId` and,
@@ -22,32 +43,17 @@ export async function postMessage(
 	const { queue, sender } = PURPOSES[purpose];
 	if (conversationId) await recordMessage(tx, to, { id, sender, text: content.text, ...recordAs });
 
-	const allowedAt = sql`(select paced_until from paced) - ${milliseconds(PERSON_BURST * PERSON_INTERVAL)}`;
-	await tx.db
-		.with('paced', (db) =>
-			db
-				.updateTable('persons')
-				.set({
-					pacedUntil: sql`greatest(paced_until, ${tx.now}) + ${milliseconds(PERSON_INTERVAL)}`,
-				})
-				.where('id', '=', personId)
-				.returning('pacedUntil'),
-		)
-		.insertInto('outbox')
-		.values({
-			id,
-			personId,
-			professionalId,
-			conversationId,
-			appointmentId,
-			purpose,
-			content: JSON.stringify(content),
-			dueAt: allowedAt,
-			expiresAt,
-			createdAt: tx.now,
-		})
-		.modifyEnd(noWait)
-		.execute();
+	await insertPaced(tx.db, {
+		id,
+		personId,
+		professionalId,
+		conversationId,
+		appointmentId,
+		purpose,
+		content: JSON.stringify(content),
+		expiresAt,
+		createdAt: tx.now,
+	});
 	tx.enqueue(queue, personId);
 	return id;
 }

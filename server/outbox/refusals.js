@@ -1,13 +1,13 @@
 import { backoff, later, MINUTE, SECOND } from '#server/clock';
-import { logReminder } from '#server/reminders/log';
 import { reactionTo } from '#server/services/whatsapp/errors';
-import { advanceMessage, changeRow, markFailed } from './outcomes.js';
+import { changeRow } from './change-row.js';
 import { pauseSending } from './pace.js';
 import { PURPOSES } from './purposes.js';
+import { failMessage, logUnsentReminder, markFailed } from './setbacks.js';
 
 // About an hour in all.
 const MOST_RETRIES = 13;
-const IN_FLIGHT = ['unknown', 'accepted'];
+export const IN_FLIGHT = ['unknown', 'accepted'];
 
 const WAITS = {
 	retry: (failures) => backoff(failures, { first: 2 * SECOND, longest: 10 * MINUTE }),
@@ -17,16 +17,15 @@ const WAITS = {
 };
 
 async function tryAgain(tx, row, changes) {
-	const waiting = await changeRow(tx.db, row, IN_FLIGHT, { state: 'pending', ...changes });
-	if (!waiting) return;
+	if (!(await changeRow(tx.db, row, IN_FLIGHT, { state: 'pending', ...changes }))) return;
 	await tx.db
 		.updateTable('messages')
 		.set({ deliveryStatus: null })
 		.where('id', '=', row.id)
 		.execute();
-	if (row.purpose === 'reminder') await logReminder(tx, row.id, 'pending');
+	if (row.purpose === 'reminder') await logUnsentReminder(tx, row.id, 'pending');
 	const { queue } = PURPOSES[row.purpose];
-	if (waiting.dueAt > tx.now) tx.wakeAt(queue, row.personId, waiting.dueAt);
+	if (changes.dueAt > tx.now) tx.wakeAt(queue, row.personId, changes.dueAt);
 	else tx.enqueue(queue, row.personId);
 }
 
@@ -38,7 +37,7 @@ export async function handleRefusal(tx, log, row, code) {
 	if (reaction === 'use_template' && !row.windowRefused) {
 		// WhatsApp's view of the window overrules ours.
 		await tryAgain(tx, row, { windowRefused: true, dueAt: tx.now });
-		if (!row.content.asTemplate) await advanceMessage(tx, row.id, 'failed');
+		if (!row.content.asTemplate) await failMessage(tx, row.id);
 		return;
 	}
 	const affectsAll = reaction === 'slow_all' || reaction === 'pause_all';

@@ -1,14 +1,18 @@
+import { sql } from 'kysely';
 import { later, MINUTE } from '#server/clock';
+import { compiledOnce } from '#server/db/compiled';
 import { setTimers } from '#server/db/timers';
-import { changeRow, holdForWindow, markAccepted, markFailed, markWithheld } from './outcomes.js';
+import { changeRow } from './change-row.js';
 import { awaitTurnToSend } from './pace.js';
+import { recordProgress } from './progress.js';
 import { PURPOSES, purposesOf } from './purposes.js';
 import { handleRefusal, handleSilence } from './refusals.js';
+import { holdForWindow, markFailed, markWithheld } from './setbacks.js';
 import { chooseForm } from './window.js';
 
 const STATUS_WAIT = 2 * MINUTE;
 
-const openRows = (db, queue, personId) =>
+const openRows = compiledOnce((db, { personId, purposes }) =>
 	db
 		.selectFrom('outbox as o')
 		.innerJoin('persons as w', 'w.id', 'o.personId')
@@ -23,26 +27,27 @@ const openRows = (db, queue, personId) =>
 		.select(['w.waId', 'w.userId', 'w.phoneNumberId', 'w.windowOpenedAt', 'p.noContact'])
 		.where('o.personId', '=', personId)
 		.where('o.state', 'in', ['pending', 'unknown'])
-		.where('o.purpose', 'in', purposesOf(queue))
-		.orderBy('o.seq')
-		.execute();
+		.where('o.purpose', '=', sql`any(${purposes})`)
+		.orderBy('o.seq'),
+);
 
 /** Resolves true when WhatsApp took the message. */
 async function send(core, pending, content) {
 	// The row is 'unknown' from before the call, which is just what it is if this process dies.
-	const row = await changeRow(core.db, pending, ['pending'], {
+	const underWay = {
 		state: 'unknown',
 		attempt: pending.attempt + 1,
 		dueAt: later(core.clock.now(), STATUS_WAIT),
-	});
-	if (!row) return false;
+	};
+	if (!(await changeRow(core.db, pending, ['pending'], underWay))) return false;
+	const row = { ...pending, ...underWay };
 	const { outcome, id, code } = await core.whatsapp.send({
-		phoneNumberId: pending.phoneNumberId,
-		to: { waId: pending.waId, userId: pending.userId },
+		phoneNumberId: row.phoneNumberId,
+		to: { waId: row.waId, userId: row.userId },
 		content,
 		callbackData: `${row.id}:${row.attempt}`,
 	});
-	if (outcome === 'accepted') await core.transact((tx) => markAccepted(tx, row, id));
+	if (outcome === 'accepted') await recordProgress(core, row, 'sent', id);
 	if (outcome === 'refused') await core.transact((tx) => handleRefusal(tx, core.log, row, code));
 	return outcome === 'accepted';
 }
@@ -57,7 +62,7 @@ function settleUnsent(tx, row, { expired, withheld }) {
 export const sendMessages = (queue) => async (core, personId) => {
 	const wakeAt = (dueAt) => setTimers(core.db, [{ queue, key: personId, dueAt }]);
 	for (;;) {
-		const rows = await openRows(core.db, queue, personId);
+		const rows = await openRows(core.db, { personId, purposes: purposesOf(queue) });
 		// A message waiting for its status lets later ones pass; one waiting for a retry does not.
 		const pending = rows.filter(({ state }) => state === 'pending');
 		const first = pending.find(({ purpose }) => PURPOSES[purpose].goesFirst) ?? pending[0];

@@ -1,3 +1,5 @@
+import { forgetStrangers } from '#server/patients/persons';
+
 /** Takes rows out of the outbox. One that never left is taken out of its thread too. */
 export async function withdraw(tx, narrow) {
 	const rows = await narrow(tx.db.deleteFrom('outbox')).returningAll().execute();
@@ -6,6 +8,16 @@ export async function withdraw(tx, narrow) {
 		await tx.db.deleteFrom('messages').where('id', '=', id).execute();
 		tx.announce(professionalId, 'message:updated', { conversationId });
 	}
+}
+
+/** A message outside any thread is not followed up, and is the last trace of an erased patient. */
+export async function dropThreadless(tx, id) {
+	const row = await tx.db
+		.deleteFrom('outbox')
+		.where('id', '=', id)
+		.returning(['purpose', 'personId'])
+		.executeTakeFirst();
+	if (row?.purpose === 'farewell') await forgetStrangers(tx, [row.personId]);
 }
 
 /**

@@ -1,6 +1,7 @@
 // A person is one WhatsApp user, known by phone, by user id, or by both.
 import { sql } from 'kysely';
 import { DAY, later } from '#server/clock';
+import { compiledOnce } from '#server/db/compiled';
 import { lock } from '#server/db/transaction';
 import { phoneKey } from '#server/services/whatsapp/phone';
 import { mergePersons } from './merge.js';
@@ -30,27 +31,28 @@ async function findAsOne(tx, identities) {
 	return person;
 }
 
+const reopenWindow = compiledOnce((db, { id, sentAt, ...columns }) =>
+	db
+		.updateTable('persons')
+		.set({ ...columns, windowOpenedAt: sql`greatest(window_opened_at, ${sentAt})` })
+		.where((eb) => eb.and(id ? { id } : { phone: columns.phone, userId: columns.userId }))
+		.returning('id'),
+);
+
 /** Notes that someone wrote, which opens their 24-hour window, and resolves their id. */
 export async function notePersonWrote(tx, { sender, phoneNumberId, sentAt }) {
-	const values = { ...columnsOf(sender), phoneNumberId };
-	const touch = (match) =>
-		tx.db
-			.updateTable('persons')
-			.set({ ...values, windowOpenedAt: sql`greatest(window_opened_at, ${sentAt})` })
-			.where((eb) => eb.and(match))
-			.returning('id')
-			.executeTakeFirst();
-	const known = await touch(keysOf(sender));
+	const columns = { ...columnsOf(sender), phoneNumberId };
+	const [known] = await reopenWindow(tx.db, { ...columns, sentAt });
 	if (known) return known.id;
 
 	const partlyKnown = await findAsOne(tx, [sender]);
-	const person = partlyKnown
-		? await touch(partlyKnown)
+	const [person] = partlyKnown
+		? await reopenWindow(tx.db, { ...columns, sentAt, id: partlyKnown.id })
 		: await tx.db
 				.insertInto('persons')
-				.values({ ...values, windowOpenedAt: sentAt })
+				.values({ ...columns, windowOpenedAt: sentAt })
 				.returning('id')
-				.executeTakeFirst();
+				.execute();
 	return person.id;
 }
 

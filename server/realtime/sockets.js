@@ -2,7 +2,6 @@ import { sql } from 'kysely';
 import { Server } from 'socket.io';
 import { findSession, SESSION_ENDED } from '#server/accounts/sessions';
 import { MINUTE } from '#server/clock';
-import { EVENTS_CHANNEL } from '#server/db/transaction';
 
 /**
  * Sends each `tx.announce` to that professional's open apps, whichever process they are connected
@@ -47,13 +46,12 @@ export async function attachRealtime(core, httpServer) {
 		dropSignedOut([socket]).catch(noteFailure);
 	});
 
-	await core.listen(EVENTS_CHANNEL, (notice) => {
-		const { professionalId, event, payload } = JSON.parse(notice);
+	await core.events.subscribe(({ professionalId, event, payload }) => {
 		if (event === SESSION_ENDED) io.in(payload.sessionId ?? professionalId).disconnectSockets(true);
 		else io.to(professionalId).emit(event, payload);
 	});
 
-	// Notices sent while the database connection was down are lost, sign-outs among them.
+	// An event can be lost, and a sign-out must not be.
 	const sweeping = setInterval(
 		() => dropSignedOut([...io.sockets.sockets.values()]).catch(noteFailure),
 		MINUTE,

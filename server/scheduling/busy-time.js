@@ -1,6 +1,8 @@
 import { sql } from 'kysely';
+import { LIVE_STATUSES } from '#schemas/appointment';
 import { withCalendar } from '#server/calendar/connection';
 import { DAY, MINUTE } from '#server/clock';
+import { compiledOnce } from '#server/db/compiled';
 import { bookableRange, freeSlots } from './slots.js';
 import { localMidnight, toInstant } from './zone.js';
 
@@ -17,29 +19,36 @@ export function daysAround({ timezone, bufferMinutes }, { from, to }) {
 export const readCalendar = (core, practice, range) =>
 	withCalendar(core, practice, (calendar) => calendar.listBusy(range));
 
-/**
- * Our appointments and holds, plus the calendar's `events`, less those that we are about to delete.
- * An appointment that is `moving` does not stand in its own way.
- */
-export async function busyTime(db, practice, { range, events, moving }) {
-	const { rows } = await sql`
+const ownBusyTime = compiledOnce(
+	(_, { professionalId, from, to, movingId }) => sql`
 		select
 			array(
 				select json_build_object(
 					'start', extract(epoch from start_at) * 1000, 'end', extract(epoch from end_at) * 1000
 				)
 				from appointments
-				where professional_id = ${practice.id}
-					and end_at > ${new Date(range.from)} and start_at < ${new Date(range.to)}
-					and status in ('held', 'booked', 'confirmed', 'moved')
-					and coalesce(moves_id, id) is distinct from ${moving?.id ?? null}
+				where professional_id = ${professionalId} and end_at > ${from} and start_at < ${to}
+					and status = any(${['held', ...LIVE_STATUSES]})
+					and coalesce(moves_id, id) is distinct from ${movingId}
 			) as taken,
 			array(
 				select event_id from calendar_tasks
-				where professional_id = ${practice.id} and kind = 'delete'
+				where professional_id = ${professionalId} and kind = 'delete'
 			) as leaving
-	`.execute(db);
-	const [{ taken, leaving }] = rows;
+	`,
+);
+
+/**
+ * Our appointments and holds, plus the calendar's `events`, less those that we are about to delete.
+ * An appointment that is `moving` does not stand in its own way.
+ */
+export async function busyTime(db, practice, { range, events, moving }) {
+	const [{ taken, leaving }] = await ownBusyTime(db, {
+		professionalId: practice.id,
+		from: new Date(range.from),
+		to: new Date(range.to),
+		movingId: moving?.id ?? null,
+	});
 	const ignored = new Set([...leaving, moving?.calendarEventId]);
 	return [...taken, ...events.filter((event) => !ignored.has(event.id))];
 }

@@ -8,8 +8,9 @@ import { mortalEngine } from '#testing/mortal-engine';
 import { createTestDatabase } from '#testing/postgres';
 import { until } from '#testing/until';
 import { openDatabase } from '../database.js';
+import { createEvents } from '../events.js';
 import { openQueue } from '../queue.js';
-import { createTransact } from '../transaction.js';
+import { createTransactions } from '../transaction.js';
 import { startWorkers } from '../workers.js';
 
 const log = createLog('silent');
@@ -32,7 +33,7 @@ async function startProcess(t, run, name = `chores_${++queues}`) {
 	const engine = mortalEngine(shared);
 	const db = await openDatabase(engine, 'sandbox');
 	const queue = await openQueue({ engine, names: [name], log });
-	const transact = createTransact({ db, queue, clock });
+	const { transact } = createTransactions({ db, queue, clock, events: createEvents({ db }) });
 	const workers = startWorkers({ db, queue, clock, log }, { [name]: { concurrency: 4, run } });
 	t.after(() => workers.stop().then(queue.close));
 	const enqueue = (key) => transact(async (tx) => tx.enqueue(name, key));
