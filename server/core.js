@@ -49,7 +49,7 @@ export async function openCore({ kind, settings, engine, clock, log }) {
 			timeoutMs,
 			clock,
 		}),
-		push: await createPushClient({
+		push: createPushClient({
 			baseUrl: settings.expoApiUrl ?? null,
 			accessToken: settings.expoAccessToken ?? null,
 		}),

@@ -87,7 +87,6 @@ export function createWorker(core, name, { concurrency, run }) {
 
 	queue.onWake(name, wake);
 	return {
-		name,
 		wake,
 		wakeForTimers() {
 			timersDue = true;

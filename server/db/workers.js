@@ -5,48 +5,61 @@ import { nextTimers } from './timers.js';
 import { createWorker } from './worker.js';
 
 const POLL_EVERY = SECOND / 2;
+const SHORTEST_POLL = SECOND / 50;
 
 /** Starts a worker for each of `handlers`, and polls for timers and other processes' jobs. */
 export function startWorkers(core, handlers) {
 	const names = Object.keys(handlers);
-	const workers = names.map((name) => createWorker(core, name, handlers[name]));
+	const workers = new Map(names.map((name) => [name, createWorker(core, name, handlers[name])]));
+	const eachWorker = (act) => Promise.all([...workers.values()].map(act));
 
-	/** Wakes the workers that have something due, and says whether any has. */
-	async function poll() {
-		const timers = await nextTimers(core.db, names);
+	/** Wakes the workers that have a timer due. Resolves the time until the earliest timer. */
+	async function pollTimers() {
+		const timers = (await nextTimers(core.db, names)).filter(({ dueAt }) => dueAt);
+		const now = core.clock.now();
+		for (const { name, dueAt } of timers) if (dueAt <= now) workers.get(name).wakeForTimers();
+		return Math.min(...timers.map(({ dueAt }) => dueAt - now));
+	}
+
+	/** Wakes the workers whose queue has jobs, and says whether any has. */
+	async function pollJobs() {
 		const backlog = await core.queue.backlog();
-		const due = timers.filter(({ dueAt }) => dueAt && dueAt <= core.clock.now());
-		for (const worker of workers) {
-			if (due.some(({ name }) => name === worker.name)) worker.wakeForTimers();
-			else if (backlog.some(({ name }) => name === worker.name)) worker.wake();
-		}
-		return due.length + backlog.length > 0;
+		for (const { name } of backlog) workers.get(name).wake();
+		return backlog.length > 0;
 	}
 
 	const stopping = new AbortController();
-	async function repeat(work, every) {
+	async function repeat(work, waitAfter) {
 		while (!stopping.signal.aborted) {
-			await work().catch((err) => core.log.warn({ err }, 'queue unreachable'));
-			await sleep(every, null, stopping).catch(() => {});
+			const result = await work().catch((err) => core.log.warn({ err }, 'queue unreachable'));
+			await sleep(waitAfter(result), null, stopping).catch(() => {});
 		}
 	}
 
-	const heartbeat = () => Promise.all(workers.map((worker) => worker.heartbeat()));
-	const loops = [repeat(poll, POLL_EVERY), repeat(heartbeat, (HEARTBEAT_SECONDS * SECOND) / 4)];
-	const busyWith = () => workers.flatMap((worker) => worker.busyWith());
+	const loops = [
+		// Each timer starts on time, so that thousands of calendar polls do not run in bursts.
+		repeat(pollTimers, (wait = POLL_EVERY) => Math.min(Math.max(wait, SHORTEST_POLL), POLL_EVERY)),
+		repeat(pollJobs, () => POLL_EVERY),
+		repeat(
+			() => eachWorker((worker) => worker.heartbeat()),
+			() => (HEARTBEAT_SECONDS * SECOND) / 4,
+		),
+	];
+	const busyWith = () => [...workers.values()].flatMap((worker) => worker.busyWith());
 
 	return {
 		/** Resolves once no process has a job and no timer is due. */
 		async drain() {
 			for (let rounds = 0; !stopping.signal.aborted; rounds++) {
 				while (busyWith().length > 0) await Promise.all(busyWith());
-				if (!(await poll()) && busyWith().length === 0) return;
+				const isTimerDue = (await pollTimers()) <= 0;
+				if (!(await pollJobs()) && !isTimerDue && busyWith().length === 0) return;
 				if (rounds > 2) await sleep(20);
 			}
 		},
 		async stop() {
 			// Heartbeats go on until the last job ends, or another process would start it again.
-			await Promise.all(workers.map((worker) => worker.stop()));
+			await eachWorker((worker) => worker.stop());
 			stopping.abort();
 			await Promise.all(loops);
 		},
