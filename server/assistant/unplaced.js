@@ -42,7 +42,9 @@ export async function answerUnplaced(tx, message, threads) {
 		: { text: strangerText(message, reading) };
 	if (reading.intent === 'emergency') {
 		const { text, asTemplate } = emergency(null);
-		const urgent = { ...content, text: `${text}\n\n${content.text}`, asTemplate };
+		const urgent = holds
+			? { ...content, text: `${text}\n\n${content.text}`, asTemplate }
+			: { text, asTemplate };
 		await postMessage(tx, { personId }, { purpose: 'emergency', content: urgent });
 	} else if (mayReplyAutomatically(message, tx.now)) {
 		await postMessage(tx, { personId }, { purpose: 'reply', content });
