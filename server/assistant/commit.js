@@ -7,7 +7,7 @@ import { noWait } from '#server/db/no-wait';
 import { postMessage } from '#server/outbox/post';
 import { losesOptions } from '#server/outbox/window';
 import { PATIENT_NOTICE_VERSION } from '#server/pages/patient-notice';
-import { nameColumns } from '#server/patients/names';
+import { updatePatient } from '#server/patients/records';
 import { fit } from '#server/services/whatsapp/fit';
 import { signed } from '#server/wording/appointment-messages';
 
@@ -47,14 +47,10 @@ const consentColumns = (tx, { dialogue, notice, message }) => ({
 	}),
 });
 
-async function savePatient(tx, s, thread, { consent, patient: { name, ...switches } = {} }) {
-	const changes = {
-		...switches,
-		...(name && nameColumns(name)),
-		...(consent && consentColumns(tx, s)),
-	};
-	if (Object.keys(changes).length === 0) return;
-	await tx.db.updateTable('patients').set(changes).where('id', '=', thread.patientId).execute();
+function savePatient(tx, s, { patientId, professionalId, conversationId }, decision) {
+	const patient = { id: patientId, name: s.patient.name, professionalId, conversationId };
+	const consent = decision.consent && consentColumns(tx, s);
+	return updatePatient(tx, patient, { ...decision.patient, ...consent });
 }
 
 /** One message, unless what leads it would make it too long to keep its buttons. */

@@ -21,6 +21,29 @@ export async function recordMessage(tx, { professionalId, conversationId }, mess
 	tx.announce(professionalId, 'message:new', { conversationId, messageId: message.id });
 }
 
+/** Shows a message as failed, and says so, unless it is known to have arrived. */
+export async function failMessage(tx, id) {
+	const failed = await tx.db
+		.updateTable('messages as m')
+		.from('conversations as c')
+		.set({ deliveryStatus: 'failed' })
+		.where('m.id', '=', id)
+		.whereRef('c.id', '=', 'm.conversationId')
+		.where((eb) => eb('deliveryStatus', 'is', null).or('deliveryStatus', '=', 'sent'))
+		.returning(['c.professionalId', 'm.conversationId'])
+		.executeTakeFirst();
+	if (!failed) return false;
+	tx.announce(failed.professionalId, 'message:updated', { conversationId: failed.conversationId });
+	return true;
+}
+
+/** Shows a message as waiting to be sent again. */
+export async function clearDeliveryStatus(tx, { id, professionalId, conversationId }) {
+	if (!conversationId) return;
+	await tx.db.updateTable('messages').set({ deliveryStatus: null }).where('id', '=', id).execute();
+	tx.announce(professionalId, 'message:updated', { conversationId });
+}
+
 export const selectMessages = (db, conversationId) =>
 	db
 		.selectFrom('messages as m')

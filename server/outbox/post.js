@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
-import { recordMessage } from '#server/conversations/messages';
+import { clearDeliveryStatus, recordMessage } from '#server/conversations/messages';
 import { compiledOnce } from '#server/db/compiled';
 import { noWait } from '#server/db/no-wait';
 import { PERSON_BURST, PERSON_INTERVAL } from './pace.js';
@@ -63,19 +63,14 @@ async function repost(tx, narrow) {
 		.set({ state: 'pending', dueAt: tx.now, failures: 0, repeated: false, windowRefused: false })
 		.returningAll()
 		.execute();
-	for (const { id, purpose, personId, professionalId, conversationId } of rows) {
-		await tx.db
-			.updateTable('messages')
-			.set({ deliveryStatus: null })
-			.where('id', '=', id)
-			.execute();
+	for (const row of rows) {
+		await clearDeliveryStatus(tx, row);
 		await tx.db
 			.updateTable('conversations')
 			.set({ practiceWroteAt: tx.now })
-			.where('id', '=', conversationId)
+			.where('id', '=', row.conversationId)
 			.execute();
-		tx.announce(professionalId, 'message:updated', { conversationId });
-		tx.enqueue(PURPOSES[purpose].queue, personId);
+		tx.enqueue(PURPOSES[row.purpose].queue, row.personId);
 	}
 	return rows.length > 0;
 }

@@ -1,9 +1,10 @@
 import { backoff, later, MINUTE, SECOND } from '#server/clock';
+import { clearDeliveryStatus, failMessage } from '#server/conversations/messages';
 import { reactionTo } from '#server/services/whatsapp/errors';
 import { changeRow } from './change-row.js';
 import { pauseSending } from './pace.js';
 import { PURPOSES } from './purposes.js';
-import { failMessage, logUnsentReminder, markFailed } from './setbacks.js';
+import { logUnsentReminder, markFailed } from './setbacks.js';
 
 // About an hour in all.
 const MOST_RETRIES = 13;
@@ -18,11 +19,7 @@ const WAITS = {
 
 async function tryAgain(tx, row, changes) {
 	if (!(await changeRow(tx.db, row, IN_FLIGHT, { state: 'pending', ...changes }))) return;
-	await tx.db
-		.updateTable('messages')
-		.set({ deliveryStatus: null })
-		.where('id', '=', row.id)
-		.execute();
+	await clearDeliveryStatus(tx, row);
 	if (row.purpose === 'reminder') await logUnsentReminder(tx, row.id, 'pending');
 	const { queue } = PURPOSES[row.purpose];
 	if (changes.dueAt > tx.now) tx.wakeAt(queue, row.personId, changes.dueAt);

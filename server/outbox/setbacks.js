@@ -3,6 +3,7 @@ import { loadPractice } from '#server/accounts/practice';
 import { raiseAlert } from '#server/alerts/raise';
 import { DAY, later } from '#server/clock';
 import { setFlag } from '#server/conversations/attention';
+import { failMessage } from '#server/conversations/messages';
 import { practiceMessage } from '#server/wording/appointment-messages';
 import { changeRow } from './change-row.js';
 import { postMessage } from './post.js';
@@ -15,22 +16,6 @@ export const logUnsentReminder = (tx, messageId, status, reason = null) =>
 		.set({ status, reason, sentAt: null })
 		.where('messageId', '=', messageId)
 		.execute();
-
-/** Shows a message as failed, unless it is known to have arrived. */
-export async function failMessage(tx, id) {
-	const failed = await tx.db
-		.updateTable('messages as m')
-		.from('conversations as c')
-		.set({ deliveryStatus: 'failed' })
-		.where('m.id', '=', id)
-		.whereRef('c.id', '=', 'm.conversationId')
-		.where((eb) => eb('deliveryStatus', 'is', null).or('deliveryStatus', '=', 'sent'))
-		.returning(['c.professionalId', 'm.conversationId'])
-		.executeTakeFirst();
-	if (!failed) return false;
-	tx.announce(failed.professionalId, 'message:updated', { conversationId: failed.conversationId });
-	return true;
-}
 
 /** For a message whose row is gone, as when its appointment changed while it was on its way. */
 export async function markFailedWithoutRow(tx, id) {
