@@ -1,4 +1,5 @@
 #!/usr/bin/env node
+import { createRequire } from 'node:module';
 import { program } from 'commander';
 import { SetupError } from '#server/settings';
 import { addMarketingCommands } from './marketing.js';
@@ -7,7 +8,9 @@ import { addSandboxCommand } from './sandbox.js';
 import { addServeCommand } from './serve.js';
 import { addUnderstandCommand } from './understand.js';
 
-program.name('citas').description('A WhatsApp scheduling assistant for health professionals');
+const { description, version } = createRequire(import.meta.url)('../package.json');
+
+program.name('citas').description(description).version(version);
 addSandboxCommand(program);
 addServeCommand(program);
 addUnderstandCommand(program);

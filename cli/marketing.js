@@ -2,6 +2,7 @@ import { pipeline } from 'node:stream/promises';
 import { sha256 } from '#server/keys';
 import { sinceSchema } from '#server/marketing/since';
 import { checkedBy, DATA_OPTION, EMAIL_ARGUMENT } from './arguments.js';
+import { withCore } from './open.js';
 
 async function print(chunks) {
 	try {
@@ -21,7 +22,6 @@ async function printList({ data }, path, csvOf) {
 		if (!response.ok) throw new Error(`The running sandbox answered ${response.status}.`);
 		return print(response.body);
 	}
-	const { withCore } = await import('./open.js');
 	const lists = await import('#server/marketing/lists');
 	return withCore({ data }, (core) => print(csvOf(lists, core)));
 }

@@ -3,37 +3,29 @@ import { z } from 'zod';
 import { PRODUCTS } from '#schemas/billing';
 import { SetupError } from '#server/settings';
 import { checkedBy, DATA_OPTION, EMAIL_ARGUMENT } from './arguments.js';
+import { withCore } from './open.js';
 
 const periodCount = checkedBy(z.coerce.number().int().min(1).max(60), 'Use a number from 1 to 60.');
 
-async function open({ data }, work) {
-	const { withCore } = await import('./open.js');
-	return withCore({ data }, work);
-}
-
 async function onAccount(options, work) {
 	const accounts = await import('#server/operator/accounts');
-	await open(options, async (core) => console.log(await work(accounts, core)));
+	await withCore(options, async (core) => console.log(await work(accounts, core)));
 }
 
 async function doctor(options) {
 	const { examine } = await import('#server/operator/doctor');
-	const findings = await open(options, examine).catch((error) => {
-		if (error instanceof SetupError) throw error;
-		const remedy =
-			'Check DATABASE_URL, that PostgreSQL is up, and that its user owns the database.';
-		return [{ name: 'Database', found: error.message || error.code, remedy }];
-	});
-	for (const { name, found, remedy } of findings) {
+	for (const { name, found, remedy } of await withCore(options, examine)) {
 		console.log(remedy ? `FAIL  ${name}: ${found}\n      ${remedy}` : `ok    ${name}: ${found}`);
 		if (remedy) process.exitCode = 1;
 	}
 }
 
 const submitTemplates = (options) =>
-	open(options, async ({ whatsapp }) => {
+	withCore(options, async ({ whatsapp }) => {
 		const templates = await whatsapp.submitTemplates().catch((error) => {
-			throw new SetupError(`${error.message}. Run \`citas doctor\` for the remedy.`);
+			throw new SetupError(
+				`Could not submit the templates: ${error.message}. Run \`citas doctor\` for the remedy.`,
+			);
 		});
 		for (const { name, status, submitted } of templates) {
 			console.log(`${name}: ${status} (${submitted ? 'submitted now' : 'already submitted'})`);

@@ -1,41 +1,23 @@
-import { spawn } from 'node:child_process';
-import { existsSync } from 'node:fs';
 import path from 'node:path';
-import { InvalidArgumentError } from 'commander';
+import { parseISO } from 'date-fns/parseISO';
+import { z } from 'zod';
+import { MINUTE } from '#server/clock';
+import { portSchema } from '#server/settings';
+import { checkedBy } from './arguments.js';
 import { untilAskedToStop } from './stopping.js';
+import { offerWebApp, WEB_DIR } from './web-build.js';
 
-const ROOT = path.join(import.meta.dirname, '..');
-const WEB_DIR = path.join(ROOT, 'mobile', 'dist');
-const BUILD_SCRIPT = path.join(ROOT, 'scripts', 'build-web.js');
+const portNumber = checkedBy(portSchema, 'Use a number up to 65535.');
 
-function portNumber(text) {
-	if (!/^\d+$/.test(text) || text > 65535)
-		throw new InvalidArgumentError('Use a number up to 65535.');
-	return Number(text);
-}
-
-function instant(text) {
-	const time = /(Z|[+-]\d\d:?\d\d)$/i.test(text) ? Date.parse(text) : NaN;
-	if (Number.isNaN(time))
-		throw new InvalidArgumentError('Write it like 2027-01-11T09:00:00-06:00.');
-	return time;
-}
-
-/** In a checkout, brings the web build up to date in the background. Returns that process. */
-function buildWebApp(url) {
-	const canBuild = existsSync(BUILD_SCRIPT) && existsSync(path.join(ROOT, 'node_modules', 'expo'));
-	const announce = () => console.log(`The professional's app:  ${url}/app/`);
-	if (!canBuild) {
-		if (existsSync(path.join(WEB_DIR, 'index.html'))) announce();
-		else console.log("This install has no web build of the professional's app; the rest works.");
-		return null;
-	}
-	console.log("Preparing the professional's app (a minute or two the first time)…");
-	return spawn(process.execPath, [BUILD_SCRIPT], { stdio: ['ignore', 'ignore', 'inherit'] }).on(
-		'exit',
-		(code) => (code === 0 ? announce() : console.log('The web build did not finish.')),
-	);
-}
+const instant = checkedBy(
+	z
+		.string()
+		.toUpperCase()
+		.regex(/(Z|[+-]\d\d:?\d\d)$/)
+		.transform((text) => parseISO(text).getTime())
+		.pipe(z.number()),
+	'Write it like 2027-01-11T09:00:00-06:00.',
+);
 
 async function runSandbox({ port, data, now, empty }) {
 	const askedToStop = untilAskedToStop();
@@ -51,15 +33,16 @@ async function runSandbox({ port, data, now, empty }) {
 	});
 
 	console.log(`Chat as a patient:       ${sandbox.url}/sandbox/`);
-	if (!empty)
+	if (!empty) {
 		console.log(`Demo practice's sign-in: ${DEMO_SIGN_IN.email} / ${DEMO_SIGN_IN.password}`);
-	if (now && sandbox.clock.now() - now > 60_000) {
+	}
+	if (now && sandbox.clock.now() - now > MINUTE) {
 		console.log(`The clock in ${data} is already past --now, and goes on from where it was.`);
 	}
-	const build = empty ? null : buildWebApp(sandbox.url);
+	const abandonBuild = empty ? null : offerWebApp(sandbox.url);
 
 	await askedToStop;
-	build?.removeAllListeners('exit').kill();
+	abandonBuild?.();
 	await sandbox.close();
 }
 

@@ -1,10 +1,10 @@
 import { readSettings } from '#server/settings';
+import { openProduction } from './open.js';
 import { untilAskedToStop } from './stopping.js';
 
 async function serve() {
 	const askedToStop = untilAskedToStop();
 	const settings = readSettings(process.env);
-	const { openProduction } = await import('./open.js');
 	const { openPort, startServer } = await import('#server/start');
 
 	const listener = await openPort(settings.host, settings.port);

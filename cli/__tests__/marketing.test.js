@@ -1,18 +1,16 @@
 import assert from 'node:assert/strict';
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import { test } from 'node:test';
 import { signUp } from '#testing/accounts';
 import { startCitas } from '#testing/command';
 import { startSandbox } from '#testing/harness';
+import { scratchFolder } from '#testing/sandbox-command';
 
 const marketing = (...args) => startCitas(['marketing', ...args]).ended;
 
 test('a sandbox gives the same lists while it runs and once it has stopped', async (t) => {
-	const directory = mkdtempSync(path.join(tmpdir(), 'citas-marketing-'));
+	const directory = scratchFolder();
 	const world = await startSandbox({ directory });
-	t.after(() => world.close().then(() => rmSync(directory, { recursive: true })));
+	t.after(world.close);
 	await signUp(world, 'sigue@example.com', { marketingOptIn: true });
 	const leaves = await signUp(world, 'baja@example.com', { marketingOptIn: true });
 	await leaves.patch('/me', { marketingOptIn: false });

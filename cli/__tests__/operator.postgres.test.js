@@ -30,6 +30,15 @@ test('doctor passes a sound installation, and gives the remedy for each wrong se
 	for (const name of Object.keys(settings)) assert.match(output, new RegExp(`^ {6}.*${name}`, 'm'));
 });
 
+test('doctor does not blame a setting for an outage', async (t) => {
+	for (const service of [cluster.standIns.google, cluster.standIns.whatsapp]) {
+		service.failNext({ count: Infinity, status: 503 });
+		t.after(service.recover);
+	}
+	const { code, output } = await citas('doctor');
+	assert.deepEqual([code, output.match(/The fault is theirs/g).length], [1, 3], output);
+});
+
 test('templates that Meta lacks are reported, and submitted once', async () => {
 	cluster.standIns.whatsapp.forgetTemplates();
 	assert.match((await citas('doctor')).output, /MISSING\n.*citas templates submit/);

@@ -100,6 +100,7 @@ test('a busy port or a bad option is reported in a line', async (t) => {
 		[['--port', `${port}`], /^Cannot listen on 127\.0\.0\.1:\d+ \(EADDRINUSE\)/],
 		[['--port', '70000'], /Use a number up to 65535/],
 		[['--now', '2027-01-11 09:00'], /Write it like/],
+		[['--now', '2027-02-30T09:00:00Z'], /Write it like/],
 	]) {
 		const options = { program, cwd: scratchFolder() };
 		const { code, output } = await startCitas(['sandbox', ...args], options).ended;

@@ -43,6 +43,31 @@ test('it refuses a sandbox database', async (t) => {
 	assert.match(output, /^This is a sandbox database/);
 });
 
+test('it says when a newer version has migrated the database', async (t) => {
+	await cluster.query(`insert into kysely_migration values ('999-later', '2100-01-01T00:00:00Z')`);
+	t.after(() => cluster.query(`delete from kysely_migration where name = '999-later'`));
+
+	const environment = { ...cluster.environment, PORT: 0 };
+	const { code, output } = await startCitas(['serve'], { environment }).ended;
+
+	assert.equal(code, 1);
+	assert.match(output, /^A newer version of Citas has migrated this database/);
+});
+
+test('it says when its user may not create the tables', async (t) => {
+	const database = await createTestDatabase();
+	t.after(database.drop);
+	// A role that every server has, and that may create nothing.
+	const url = new URL(database.url);
+	url.searchParams.set('options', '-c role=pg_monitor');
+
+	const environment = { ...cluster.environment, DATABASE_URL: url.href, PORT: 0 };
+	const { code, output } = await startCitas(['serve'], { environment }).ended;
+
+	assert.equal(code, 1);
+	assert.match(output, /^The user in DATABASE_URL must own its database/);
+});
+
 test('the sandbox refuses a production database', async () => {
 	const environment = { SANDBOX_DATABASE_URL: cluster.environment.DATABASE_URL };
 	const args = ['sandbox', '--empty', '--port', '0', '--data', scratchFolder()];

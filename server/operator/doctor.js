@@ -26,10 +26,19 @@ async function checkDatabase({ db, keys }) {
 	return { found: `PostgreSQL ${rows[0].version}, migrated` };
 }
 
+const noAnswerFrom = (service) => ({
+	found: `no answer from ${service}`,
+	remedy: "Check this machine's outbound https.",
+});
+
+const outageAt = (service, { status }) => ({
+	found: `${service} answered HTTP ${status}`,
+	remedy: 'The fault is theirs. Try again later.',
+});
+
 function whatsappFault(error, setting) {
-	if (!error.status) {
-		return { found: 'no answer from Meta', remedy: "Check this machine's outbound https." };
-	}
+	if (!error.status) return noAnswerFrom('Meta');
+	if (error.status >= 500) return outageAt('Meta', error);
 	const remedy =
 		error.status === 401 || error.code === 190
 			? 'Set WHATSAPP_TOKEN to a system user token that never expires.'
@@ -84,10 +93,13 @@ async function checkGoogle({ google, settings, kind }) {
 		.exchangeCode({ code: 'doctor', codeVerifier: randomToken() })
 		.catch((refusal) => refusal);
 	if (error.kind !== 'rejected') {
-		const remedy = error.status
-			? 'Copy GOOGLE_CLIENT_ID and GOOGLE_CLIENT_SECRET from a client of type Web application.'
-			: "Check this machine's outbound https.";
-		return { found: error.message, remedy };
+		if (!error.status) return noAnswerFrom('Google');
+		if (error.status >= 500) return outageAt('Google', error);
+		return {
+			found: `Google answered HTTP ${error.status} with ${error.reason}`,
+			remedy:
+				'Copy GOOGLE_CLIENT_ID and GOOGLE_CLIENT_SECRET from a client of type Web application.',
+		};
 	}
 	if (kind === 'production' && !redirect.startsWith('https:')) {
 		const remedy = 'Set PUBLIC_URL to an https address: Google and Meta accept no other.';
