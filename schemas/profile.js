@@ -5,7 +5,7 @@ import { GREETING_LENGTH } from './greeting.js';
 import { marketingChoice, marketingPlace } from './marketing.js';
 import { blankAsNull, lineOfText, paragraph } from './text.js';
 
-export const PROFILE_LIMITS = { displayName: 80, address: 200, videoLink: 300 };
+const PROFILE_LIMITS = { displayName: 80, address: 200, videoLink: 300 };
 
 export const SPECIALTY_LABELS = {
 	psychology: 'Psicología',

@@ -5,7 +5,7 @@ import { lineOfText } from '#schemas/text';
 import { forgetDevice } from '#server/alerts/devices';
 import { TAKES_CREDENTIALS } from './address-limit.js';
 import { signInWithGoogle } from './google-sign-in.js';
-import { newState } from './return-address.js';
+import { googleRedirectSchema, newState } from './return-address.js';
 import { endSession } from './sessions.js';
 import { signIn } from './sign-in.js';
 import { createAccount } from './sign-up.js';
@@ -21,23 +21,21 @@ const googleProof = z.object({
 	marketingOptIn: marketingChoice.optional(),
 });
 
-export const consentAnswer = z.object({ url: z.string(), state: z.string() });
-
-const signsIn = (summary, body) => ({
+const signInOptions = (summary, body) => ({
 	config: TAKES_CREDENTIALS,
 	schema: { summary, body, response: { 200: z.object({ token: z.string() }) } },
 });
 
 export async function authRoutes(app, { core }) {
-	app.post('/auth/signup', signsIn('Create an account', signUpSchema), ({ body }) =>
+	app.post('/auth/signup', signInOptions('Create an account', signUpSchema), ({ body }) =>
 		createAccount(core, body),
 	);
 
-	app.post('/auth/login', signsIn('Sign in with a password', signInSchema), ({ body }) =>
+	app.post('/auth/login', signInOptions('Sign in with a password', signInSchema), ({ body }) =>
 		signIn(core, body),
 	);
 
-	app.post('/auth/google', signsIn('Sign in or up with Google', googleProof), ({ body }) =>
+	app.post('/auth/google', signInOptions('Sign in or up with Google', googleProof), ({ body }) =>
 		signInWithGoogle(core, body),
 	);
 
@@ -48,7 +46,7 @@ export async function authRoutes(app, { core }) {
 			schema: {
 				summary: "Get the address of Google's sign-in",
 				body: googleStart,
-				response: { 200: consentAnswer },
+				response: { 200: googleRedirectSchema },
 			},
 		},
 		async ({ body: { nonce, returnTo } }) => {

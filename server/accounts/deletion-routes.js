@@ -2,6 +2,7 @@ import { html } from 'ghtml';
 import { z } from 'zod';
 import { signInSchema } from '#schemas/account';
 import { Refusal } from '#server/http/refusal';
+import { pageUrls } from '#server/pages/addresses';
 import { acceptForms, field } from '#server/pages/forms';
 import { mailTo, sendPage } from '#server/pages/layout';
 import { TAKES_CREDENTIALS } from './address-limit.js';
@@ -50,7 +51,7 @@ const formPage = (settings, { typed, errors = {} } = {}) => ({
 			Solo constancias sin nombre: fechas de consentimiento y de borrado, junto a una huella (hash)
 			del teléfono de los pacientes que hayas borrado antes y, si aceptaste novedades, de tu correo.
 			Más en el
-			<a href="${settings.publicUrl}/privacidad">aviso de privacidad</a>.
+			<a href="${pageUrls(settings).privacy}">aviso de privacidad</a>.
 		</p>`,
 });
 
@@ -58,11 +59,13 @@ const formPage = (settings, { typed, errors = {} } = {}) => ({
 export async function deletionRoutes(app, { core }) {
 	await acceptForms(app);
 
-	app.get('/eliminar-cuenta', { config: { public: true } }, async (request, reply) =>
+	const open = { config: { public: true }, schema: { summary: 'The account deletion page' } };
+	app.get('/eliminar-cuenta', open, async (request, reply) =>
 		sendPage(reply, formPage(core.settings)),
 	);
 
-	app.post('/eliminar-cuenta', { config: TAKES_CREDENTIALS }, async ({ body: typed }, reply) => {
+	const submit = { config: TAKES_CREDENTIALS, schema: { summary: "The deletion page's form" } };
+	app.post('/eliminar-cuenta', submit, async ({ body: typed }, reply) => {
 		const askAgain = (status, errors) =>
 			sendPage(reply.code(status), formPage(core.settings, { typed, errors }));
 

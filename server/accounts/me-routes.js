@@ -1,9 +1,7 @@
 import { z } from 'zod';
 import { meChangesSchema } from '#schemas/profile';
-import { consentAnswer } from './auth-routes.js';
-import { finishConsent, startConsent } from './calendar-consent.js';
 import { deleteAccount, describeDeletion } from './deletion.js';
-import { calendarStatus, describeMe, meSchema } from './me.js';
+import { describeMe, meSchema } from './me.js';
 import { changeProfile } from './profile.js';
 
 const SCHEMAS = {
@@ -18,25 +16,6 @@ const SCHEMAS = {
 		response: { 200: z.object({ futureAppointments: z.int(), patients: z.int() }) },
 	},
 	delete: { summary: 'Delete the account and its patients', response: { 204: z.undefined() } },
-	authorize: {
-		summary: "Get the address of Google's calendar consent",
-		body: z.object({ returnTo: z.string().optional() }).nullish(),
-		response: { 200: consentAnswer },
-	},
-	connect: {
-		summary: 'Connect the calendar with the code that Google returned',
-		body: z.object({
-			code: z.string('Falta el código de Google.').min(1, 'Falta el código de Google.'),
-			state: z.string('Falta el estado de la autorización.'),
-		}),
-		response: {
-			200: z.object({
-				status: calendarStatus,
-				account: z.string(),
-				eventsThisWeek: z.int().nullable(),
-			}),
-		},
-	},
 };
 
 export async function meRoutes(app, { core }) {
@@ -57,12 +36,4 @@ export async function meRoutes(app, { core }) {
 		await deleteAccount(core, professionalId);
 		return reply.code(204).send();
 	});
-
-	app.post('/calendar/authorize', { schema: SCHEMAS.authorize }, ({ professionalId, body }) =>
-		startConsent(core, professionalId, body?.returnTo),
-	);
-
-	app.post('/calendar/connect', { schema: SCHEMAS.connect }, ({ professionalId, body }) =>
-		finishConsent(core, professionalId, body),
-	);
 }

@@ -2,13 +2,14 @@ import { z } from 'zod';
 import { modeSchema } from '#schemas/appointment';
 import { linkText } from '#schemas/link-code';
 import { describeEntitlement, entitlementSchema } from '#server/billing/entitlement';
+import { pageUrls } from '#server/pages/addresses';
 import { patientNoticeUrl } from '#server/pages/patient-notice';
 import { loadPractice, onboardingStep, reasonNotLive } from './practice.js';
 import { signedOut } from './sessions.js';
 
 const optionalText = z.string().nullable();
 
-export const calendarStatus = z.enum(['connected', 'expired', 'revoked']);
+export const calendarStatusSchema = z.enum(['connected', 'expired', 'revoked']);
 
 /** Only what is named here is sent, so a new column is private until it is added. */
 export const meSchema = z.object({
@@ -32,7 +33,7 @@ export const meSchema = z.object({
 	createdAt: z.date(),
 	now: z.date(),
 	calendar: z
-		.object({ status: calendarStatus, account: z.string(), lastSyncAt: z.date().nullable() })
+		.object({ status: calendarStatusSchema, account: z.string(), lastSyncAt: z.date().nullable() })
 		.nullable(),
 	entitlement: entitlementSchema,
 	assistant: z.object({
@@ -48,6 +49,7 @@ export async function describeMe({ db, clock, settings }, professionalId) {
 	const { id, googleSub, linkCode, calendarStatus: status, lastSyncAt } = practice;
 	const now = new Date(clock.now());
 	const reason = reasonNotLive(practice, now);
+	const { privacy, terms } = pageUrls(settings);
 	return meSchema.parse({
 		...practice,
 		authUid: googleSub ? `google:${googleSub}` : `password:${id}`,
@@ -57,10 +59,6 @@ export async function describeMe({ db, clock, settings }, professionalId) {
 		calendar: status && { status, account: practice.calendarAccount, lastSyncAt },
 		entitlement: describeEntitlement(practice, now),
 		assistant: { live: !reason, reason },
-		links: {
-			privacy: `${settings.publicUrl}/privacidad`,
-			terms: `${settings.publicUrl}/terminos`,
-			patientNotice: patientNoticeUrl(settings, linkCode),
-		},
+		links: { privacy, terms, patientNotice: patientNoticeUrl(settings, linkCode) },
 	});
 }

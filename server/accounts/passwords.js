@@ -4,8 +4,8 @@ import argon2 from 'argon2';
 const COST = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
 
 // One keyboard sends "ñ" as a letter, and another as "n" and a tilde.
-const asTyped = (password) => password.normalize('NFKC');
+const normalised = (password) => password.normalize('NFKC');
 
-export const hashPassword = (password) => argon2.hash(asTyped(password), COST);
+export const hashPassword = (password) => argon2.hash(normalised(password), COST);
 
-export const passwordMatches = (hash, password) => argon2.verify(hash, asTyped(password));
+export const passwordMatches = (hash, password) => argon2.verify(hash, normalised(password));

@@ -20,6 +20,7 @@ export async function changeProfile(tx, id, changes) {
 	if (Object.keys(fields).length > 0) {
 		await tx.db.updateTable('professionals').set(fields).where('id', '=', id).execute();
 	}
-	if (marketingOptIn !== undefined)
+	if (marketingOptIn !== undefined) {
 		await setMarketingChoice(tx, id, marketingOptIn, marketingPlace);
+	}
 }

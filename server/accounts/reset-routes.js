@@ -34,11 +34,13 @@ export async function resetRoutes(app, { core }) {
 			html`Sirve una sola vez y dura 24 horas. Pide otro en !${mailTo(core.settings.operatorEmail)}.`,
 		);
 
-	app.get('/restablecer/:token', { config: { public: true } }, async ({ params }, reply) =>
+	const open = { config: { public: true }, schema: { summary: 'The password reset page' } };
+	app.get('/restablecer/:token', open, async ({ params }, reply) =>
 		(await isResetToken(core, params.token)) ? sendPage(reply, formPage()) : sendSpent(reply),
 	);
 
-	app.post('/restablecer/:token', { config: TAKES_CREDENTIALS }, async (request, reply) => {
+	const submit = { config: TAKES_CREDENTIALS, schema: { summary: "The reset page's form" } };
+	app.post('/restablecer/:token', submit, async (request, reply) => {
 		const { token } = request.params;
 		if (!(await isResetToken(core, token))) return sendSpent(reply);
 		const { data: password, error } = newPasswordSchema.safeParse(request.body?.password);

@@ -1,5 +1,9 @@
+import { z } from 'zod';
 import { Refusal } from '#server/http/refusal';
 import { randomToken } from '#server/keys';
+
+/** How a trip to Google starts: the `url` to open, and the `state` that will come back. */
+export const googleRedirectSchema = z.object({ url: z.string(), state: z.string() });
 
 /** The only places that Google's answer is ever forwarded to. The first is the phone app. */
 export const returnAddresses = ({ publicUrl, appOrigins }) => [

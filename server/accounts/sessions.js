@@ -39,13 +39,10 @@ export async function findSession({ db, clock }, token) {
 export const signedOut = () =>
 	new Refusal(401, 'unauthorized', 'Tu sesión terminó. Inicia sesión de nuevo.');
 
-/** The id of the professional who sent the request. Also sets `request.sessionId`. */
-export async function requireSession(core, request) {
-	const token = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
-	const session = await findSession(core, token);
+export async function requireSession(core, authorizationHeader) {
+	const session = await findSession(core, authorizationHeader?.match(/^Bearer +(\S+)$/i)?.[1]);
 	if (!session) throw signedOut();
-	request.sessionId = session.id;
-	return session.professionalId;
+	return session;
 }
 
 export async function endSession(tx, professionalId, sessionId) {

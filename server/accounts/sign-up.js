@@ -42,8 +42,7 @@ export async function insertAccount(tx, identity, marketingOptIn) {
 /** Creates a password account from what `signUpSchema` gives, and signs it in. */
 export async function createAccount(core, { email, password, marketingOptIn }) {
 	const passwordHash = await hashPassword(password);
-	return core.transact(async (tx) => {
-		const id = await insertAccount(tx, { email, passwordHash }, marketingOptIn);
-		return { id, ...(await openSession(tx, id)) };
-	});
+	return core.transact(async (tx) =>
+		openSession(tx, await insertAccount(tx, { email, passwordHash }, marketingOptIn)),
+	);
 }

@@ -13,7 +13,7 @@ z.config(z.locales.es());
 
 /**
  * Builds the API without listening. Every route needs a session, and then has
- * `request.professionalId`, unless it declares `config: { public: true }`.
+ * `request.professionalId` and `request.sessionId`, unless it declares `config: { public: true }`.
  */
 export async function buildApp(core, fastifyOptions = {}) {
 	const { settings, log } = core;
@@ -55,7 +55,9 @@ export async function buildApp(core, fastifyOptions = {}) {
 	app.decorateRequest('sessionId', null);
 	app.addHook('onRequest', async (request) => {
 		if (request.is404 || request.routeOptions.config.public) return;
-		request.professionalId = await requireSession(core, request);
+		const session = await requireSession(core, request.headers.authorization);
+		request.professionalId = session.professionalId;
+		request.sessionId = session.id;
 	});
 	app.addHook('onResponse', async (request, reply) => {
 		const level = reply.statusCode < 400 ? 'debug' : 'info';

@@ -1,9 +1,9 @@
 import { GoogleError } from '#server/services/google/errors';
-import { Refusal } from './refusal.js';
+import { NOT_FOUND, Refusal } from './refusal.js';
 
 const BY_STATUS = {
 	400: ['invalid_input', 'La solicitud no es válida: revisa que el cuerpo sea JSON bien formado.'],
-	404: ['not_found', 'No encontramos lo que buscas.'],
+	404: NOT_FOUND,
 	413: ['too_large', 'La solicitud es demasiado grande.'],
 	429: ['too_many_requests', 'Demasiados intentos. Espera un momento y vuelve a intentar.'],
 	500: ['internal', 'Algo falló de nuestro lado. Intenta de nuevo.'],

@@ -6,8 +6,10 @@ export class Refusal extends Error {
 	}
 }
 
+export const NOT_FOUND = ['not_found', 'No encontramos lo que buscas.'];
+
 /** Another professional's record gets the same answer as one that does not exist. */
 export function found(record) {
-	if (!record) throw new Refusal(404, 'not_found', 'No encontramos lo que buscas.');
+	if (!record) throw new Refusal(404, ...NOT_FOUND);
 	return record;
 }

@@ -1,4 +1,5 @@
 import { html } from 'ghtml';
+import { pageUrls } from '#server/pages/addresses';
 import { mailTo, sendBadLink, sendPage } from '#server/pages/layout';
 import { latestConsent, setMarketingChoice } from './consent.js';
 import { subscriberOf, unsubscribeUrl } from './unsubscribe-link.js';
@@ -31,7 +32,7 @@ async function unsubscribeRoutes(app, { core }) {
 			const consent = await latestConsent(db, id);
 			const url = unsubscribeUrl(core, id);
 			if (consent?.optedIn) return sendPage(reply, optedInPage(url));
-			const privacyUrl = `${settings.publicUrl}/privacidad`;
+			const privacyUrl = pageUrls(settings).privacy;
 			return sendPage(reply, stoppedPage(url, { canUndo: canUndo(consent), privacyUrl }));
 		}
 		app.route({ method, url: path, config: { public: true }, schema: { summary }, handler });

@@ -1,4 +1,5 @@
 import { html } from 'ghtml';
+import { pageUrls } from './addresses.js';
 import { mailTo } from './layout.js';
 import { ARCO_TERMS, operatorDetails, PROVIDERS, versionLine } from './legal.js';
 
@@ -49,7 +50,7 @@ export const privacyNotice = (settings) => ({
 		<h2>Los datos de tus pacientes</h2>
 		<p>
 			Tú eres su responsable, y nosotros los tratamos por tu cuenta según los
-			<a href="${settings.publicUrl}/terminos">términos</a>.
+			<a href="${pageUrls(settings).terms}">términos</a>.
 		</p>
 		<h2>Quién más interviene</h2>
 		<p>
@@ -60,8 +61,8 @@ export const privacyNotice = (settings) => ({
 		!${PROVIDERS}
 		<h2>Cuánto tiempo los guardamos</h2>
 		<p>
-			Hasta que <a href="${settings.publicUrl}/eliminar-cuenta">elimines tu cuenta</a>. Si alguna
-			vez aceptaste novedades, conservamos esas fechas con una huella (hash) de tu correo, como
+			Hasta que <a href="${pageUrls(settings).deletion}">elimines tu cuenta</a>. Si alguna vez
+			aceptaste novedades, conservamos esas fechas con una huella (hash) de tu correo, como
 			constancia y para no volver a escribirte.
 		</p>
 		<h2>Tus derechos ARCO</h2>

@@ -1,5 +1,6 @@
 import { html } from 'ghtml';
 import { PRODUCTS, TRIAL_DAYS } from '#schemas/billing';
+import { pageUrls } from './addresses.js';
 import { operatorDetails, PROVIDERS, versionLine } from './legal.js';
 
 function priceLine({ label, price, currency }) {
@@ -57,14 +58,14 @@ export const terms = (settings) => ({
 		!${PROVIDERS}
 		<h2>Terminar</h2>
 		<p>
-			Puedes <a href="${settings.publicUrl}/eliminar-cuenta">eliminar tu cuenta</a> cuando quieras.
-			Se borran también los datos de tus pacientes, así que exporta antes lo que necesites.
+			Puedes <a href="${pageUrls(settings).deletion}">eliminar tu cuenta</a> cuando quieras. Se
+			borran también los datos de tus pacientes, así que exporta antes lo que necesites.
 		</p>
 		<h2>Cambios y ley aplicable</h2>
 		<p>
 			Publicamos los cambios en esta página. Rigen las leyes federales de México, y puedes acudir a
 			Profeco (55 5568 8722 u 800 468 8722). Consulta también el
-			<a href="${settings.publicUrl}/privacidad">aviso de privacidad</a>.
+			<a href="${pageUrls(settings).privacy}">aviso de privacidad</a>.
 		</p>
 		!${versionLine('2027-01')}`,
 });

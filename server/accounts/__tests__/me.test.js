@@ -42,6 +42,11 @@ describe('the profile', () => {
 		assert.deepEqual([me.onboardingStep, me.modes, me.marketingOptIn], [3, ['online'], false]);
 	});
 
+	test('is sent without the password hash or the calendar token', async () => {
+		const { me } = await world.practice();
+		assert.doesNotMatch(JSON.stringify(me), /argon2|passwordHash|RefreshToken/);
+	});
+
 	test("ignores fields that are not the professional's to set", async () => {
 		const { api, me } = await world.practice();
 		const changes = { id: 'x', email: 'x@example.com', linkCode: '22222222', passwordHash: '' };
@@ -53,7 +58,7 @@ describe('the profile', () => {
 describe('deleting an account', () => {
 	const statusOf = async ({ api }) => (await api.request('GET', '/me')).status;
 
-	async function canStillRead(practice) {
+	async function calendarReader(practice) {
 		const sealed = await world.core.db
 			.selectFrom('calendarConnections')
 			.select('sealedRefreshToken')
@@ -73,7 +78,7 @@ describe('deleting an account', () => {
 			futureAppointments: 1,
 			patients: 1,
 		});
-		const read = await canStillRead(practice);
+		const read = await calendarReader(practice);
 
 		await practice.api.delete('/me');
 		assert.equal(await statusOf(practice), 401);
@@ -87,7 +92,7 @@ describe('deleting an account', () => {
 		const leaving = await world.practice({ account: 'compartida@gmail.com' });
 		const staying = await world.practice({ account: 'compartida@gmail.com' });
 		await leaving.api.delete('/me');
-		await assert.doesNotReject(await canStillRead(staying));
+		await assert.doesNotReject(await calendarReader(staying));
 	});
 
 	test('goes ahead while Google is down', async (t) => {
