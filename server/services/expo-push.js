@@ -1,19 +1,21 @@
 import { Expo } from 'expo-server-sdk';
 import { Agent } from 'undici';
+import { SECOND } from '#server/clock';
+
+const TIMEOUT = 10 * SECOND;
 
 /** Expo's own errors can list device tokens, so only the status is passed on. */
-export class PushError extends Error {
+class PushError extends Error {
 	name = 'PushError';
 
-	constructor(status = null) {
+	constructor(status) {
 		super(`Expo push failed (${status ? `HTTP ${status}` : 'no answer'})`);
-		this.status = status;
 	}
 }
 
 /** The SDK has no address option, so another origin is set on the connection that it is given. */
-function connectionTo(baseUrl, timeoutMs) {
-	const agent = new Agent({ headersTimeout: timeoutMs, bodyTimeout: timeoutMs });
+function connectionTo(baseUrl) {
+	const agent = new Agent({ headersTimeout: TIMEOUT, bodyTimeout: TIMEOUT });
 	if (!baseUrl) return agent;
 	const { origin } = new URL(baseUrl);
 	return agent.compose(
@@ -29,8 +31,8 @@ async function eachChunk(chunks, call) {
 	}
 }
 
-export function createPushClient({ baseUrl, accessToken, timeoutMs = 10_000 }) {
-	const expo = new Expo({ accessToken, httpAgent: connectionTo(baseUrl, timeoutMs) });
+export function createPushClient({ baseUrl, accessToken }) {
+	const expo = new Expo({ accessToken, httpAgent: connectionTo(baseUrl) });
 
 	return {
 		isToken: Expo.isExpoPushToken,

@@ -6,7 +6,7 @@ const NEVER_CONNECTED =
 	/^(ECONNREFUSED|ENOTFOUND|EAI_AGAIN|E(NET|HOST)UNREACH|UND_ERR_CONNECT_TIMEOUT)$|CERT/;
 
 /** The service gave no answer. The original error is dropped, as it may quote the request. */
-export class NoAnswer extends Error {
+class NoAnswer extends Error {
 	name = 'NoAnswer';
 
 	constructor(reason) {
@@ -30,23 +30,23 @@ function encode({ json, form }) {
 	return {};
 }
 
-/** Resolves `{ status, data }` for any status, with null data when the answer is not JSON. */
+/**
+ * Resolves `{ status, data }` for any status, with null data when the answer is not JSON. Without
+ * an answer it throws an error whose `mayHaveArrived` says whether the service may have acted.
+ */
 export async function callService(url, { method = 'GET', bearer, timeoutMs, ...payload }) {
 	const { type, body } = encode(payload);
-	const deadline = new AbortController();
-	const timer = setTimeout(() => deadline.abort(), timeoutMs);
+	const signal = AbortSignal.timeout(timeoutMs);
 	try {
 		const response = await request(url, {
 			method,
 			body,
 			headers: { 'content-type': type, authorization: bearer && `Bearer ${bearer}` },
-			signal: deadline.signal,
+			signal,
 			dispatcher: keepAlive,
 		});
 		return { status: response.statusCode, data: jsonOrNull(await response.body.text()) };
 	} catch (error) {
-		throw new NoAnswer(deadline.signal.aborted ? 'timeout' : String(error.code ?? error.name));
-	} finally {
-		clearTimeout(timer);
+		throw new NoAnswer(signal.aborted ? 'timeout' : String(error.code ?? error.name));
 	}
 }

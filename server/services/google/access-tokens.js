@@ -1,7 +1,8 @@
 import { LRUCache } from 'lru-cache';
+import { MINUTE } from '#server/clock';
 
 const CONNECTIONS_KEPT = 20_000;
-const RENEW_EARLY_MS = 60_000;
+const RENEW_EARLY = MINUTE;
 
 /** Keeps each connection's access token for its hour. Calls that need one together share a refresh. */
 export function createAccessTokens({ refresh, clock }) {
@@ -21,7 +22,7 @@ export function createAccessTokens({ refresh, clock }) {
 	return {
 		get(refreshToken) {
 			const token = held.get(refreshToken);
-			if (token?.expiresAt - RENEW_EARLY_MS > clock.now()) return token.accessToken;
+			if (token?.expiresAt - RENEW_EARLY > clock.now()) return token.accessToken;
 			if (!refreshing.has(refreshToken)) refreshing.set(refreshToken, renew(refreshToken));
 			return refreshing.get(refreshToken);
 		},

@@ -6,7 +6,7 @@ import { createOAuth } from './oauth.js';
 import { createSession } from './session.js';
 
 /** Sign-in, consent and calendars. A `baseUrl` replaces all of Google's hosts with one origin. */
-export function createGoogle({ baseUrl, timeoutMs = 5000, clock, ...credentials }) {
+export function createGoogle({ baseUrl, timeoutMs, clock, ...credentials }) {
 	const endpoints = endpointsAt(baseUrl);
 	const { refresh, ...oauth } = createOAuth({ ...credentials, endpoints, timeoutMs, clock });
 	const accessTokens = createAccessTokens({ refresh, clock });

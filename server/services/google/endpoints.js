@@ -1,6 +1,3 @@
-import { callService } from '../http.js';
-import { GoogleError } from './errors.js';
-
 const GOOGLE = {
 	consent: 'https://accounts.google.com/o/oauth2/v2/auth',
 	token: 'https://oauth2.googleapis.com/token',
@@ -17,8 +14,3 @@ export const endpointsAt = (baseUrl) =>
 			baseUrl ? new URL(new URL(url).pathname, baseUrl).href : url,
 		]),
 	);
-
-export const callGoogle = (url, options) =>
-	callService(url, options).catch((error) => {
-		throw new GoogleError('unavailable', error.message);
-	});

@@ -6,7 +6,7 @@ const NEVER_BUSY_TYPES = new Set(['workingLocation', 'birthday']);
 const isDeclined = ({ attendees = [] }) =>
 	attendees.some(({ self, responseStatus }) => self && responseStatus === 'declined');
 
-export const isDeleted = (event) => event.status === 'cancelled';
+const isDeleted = (event) => event.status === 'cancelled';
 
 /** Google repeats these markers across the calendar; nobody thinks of them as events. */
 export const isLive = (event) => !isDeleted(event) && !NEVER_BUSY_TYPES.has(event.eventType);

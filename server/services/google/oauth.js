@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { createRemoteJWKSet, decodeJwt, jwtVerify } from 'jose';
-import { callGoogle } from './endpoints.js';
+import { callGoogle } from './call.js';
 import { GoogleError, reasonOf } from './errors.js';
 
 const CALENDAR_SCOPE = 'https://www.googleapis.com/auth/calendar.events.owned';
@@ -97,8 +97,8 @@ export function createOAuth({ clientId, clientSecret, redirectUri, endpoints, ti
 		async revoke(token) {
 			const request = { method: 'POST', form: { token }, timeoutMs };
 			const { status, data } = await callGoogle(endpoints.revoke, request);
-			if (![200, 400].includes(status))
-				throw new GoogleError('unavailable', reasonOf(data), status);
+			if (status === 200 || status === 400) return;
+			throw new GoogleError('unavailable', reasonOf(data), status);
 		},
 	};
 }

@@ -1,5 +1,5 @@
 import { setTimeout as pause } from 'node:timers/promises';
-import { callGoogle } from './endpoints.js';
+import { callGoogle } from './call.js';
 import { calendarError } from './errors.js';
 
 const RETRY_PAUSE_MS = 50;

@@ -8,7 +8,7 @@ const NOT_A_TEST_RECIPIENT = 131030;
 const errorCodeOf = (data) => (Number.isInteger(data?.error?.code) ? data.error.code : null);
 
 /** Meta's own message can quote the token or a phone number, so only the codes are kept. */
-export class WhatsAppError extends Error {
+class WhatsAppError extends Error {
 	name = 'WhatsAppError';
 
 	constructor(status, code) {
@@ -26,7 +26,7 @@ function outcomeOf({ status, data }) {
 }
 
 export function createWhatsAppClient(settings) {
-	const { baseUrl, version, token, businessAccountId, timeoutMs = 10_000 } = settings;
+	const { baseUrl, version, token, businessAccountId, timeoutMs } = settings;
 	const root = new URL(`/${version}`, baseUrl ?? 'https://graph.facebook.com');
 
 	const call = (node, path, json) =>
@@ -86,11 +86,10 @@ export function createWhatsAppClient(settings) {
 	}
 
 	async function describeNumber(phoneNumberId) {
-		const fields = 'display_phone_number,verified_name,quality_rating';
+		const fields = 'display_phone_number,quality_rating';
 		const number = await callOrThrow(phoneNumberId, `?fields=${fields}`);
 		return {
 			displayNumber: number.display_phone_number,
-			verifiedName: number.verified_name,
 			qualityRating: number.quality_rating,
 		};
 	}

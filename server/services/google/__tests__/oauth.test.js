@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { inspect } from 'node:util';
+import { DAY } from '#server/clock';
 import { CODE_VERIFIER, startServiceRig } from '#testing/service-rig';
 
 const ANA = 'ana@gmail.com';
-const DAY = 24 * 3_600_000;
 const SOME_DAY = { from: Date.parse('2027-01-11'), to: Date.parse('2027-01-12') };
 
 test('a consent yields a refresh token and the same identity as signing in', async (t) => {

@@ -2,12 +2,12 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { inspect } from 'node:util';
 import fc from 'fast-check';
+import { DAY } from '#server/clock';
 import { PHONE_NUMBER_ID, startServiceRig } from '#testing/service-rig';
 import { reactionTo } from '../errors.js';
 import { TEMPLATES, templateText } from '../templates.js';
 
 const PHONE = '5215512345678';
-const DAY = 24 * 3_600_000;
 
 async function openChat(t, from = PHONE) {
 	const rig = await startServiceRig(t);
