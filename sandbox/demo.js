@@ -1,11 +1,13 @@
 import { linkText } from '#schemas/link-code';
-import { loadPractice, onboardingStep } from '#server/accounts/practice';
+import { loadPractice } from '#server/accounts/practice';
 import { accountWith } from '#server/accounts/sign-up';
 import { apiClient, setUpPractice, weekdayHours } from './practice-setup.js';
 
 export const DEMO_SIGN_IN = { email: 'demo@citas.example', password: 'demo-citas' };
 
 const DEMO_PRACTICE = {
+	// The app's web build registers no phone, and without one the page would never show a push.
+	device: 'ExponentPushToken[demo]',
 	profile: {
 		displayName: 'Psic. Ana Torres',
 		specialty: 'psychology',
@@ -30,7 +32,8 @@ async function demoPractice(db) {
 /** Signs the demo practice up through the API like any other, unless an earlier run finished that. */
 export async function ensureDemo({ db }, url, google) {
 	const practice = await demoPractice(db);
-	if (practice?.periodEnd && onboardingStep(practice) === 3) return;
+	// The purchase is the last step.
+	if (practice?.periodEnd) return;
 	const { token } = await apiClient(url).post(
 		practice ? '/auth/login' : '/auth/signup',
 		DEMO_SIGN_IN,

@@ -42,11 +42,15 @@ export async function connectCalendar(api, google, account) {
 	return api.post('/calendar/connect', await google.consent({ url, account }));
 }
 
-/** Takes a signed-in account through Onboarding. A step given as false is left undone. */
-export async function setUpPractice(api, google, { profile, account, availability, pro = true }) {
+/**
+ * Registers a signed-in account's phone for pushes, takes it through Onboarding and buys the `pro`
+ * product. A step given as false is left undone.
+ */
+export async function setUpPractice(api, google, { device, profile, account, availability, pro }) {
+	await api.post('/devices', { token: device });
 	if (profile) await api.patch('/me', profile);
 	if (account) await connectCalendar(api, google, account);
 	if (availability) await api.put('/availability', availability);
-	if (pro) await api.post('/billing/purchase', { productId: pro === true ? 'monthly' : pro });
+	if (pro) await api.post('/billing/purchase', { productId: pro });
 	return api.get('/me');
 }

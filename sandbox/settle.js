@@ -36,3 +36,11 @@ export function createSettle({ core, workers, whatsapp }) {
 
 	return inSharedRounds(catchUp);
 }
+
+/** Plays one thing that a patient does, and resolves what they were sent until the server settled. */
+export async function repliesTo(action, { whatsapp, settle }) {
+	const earlier = whatsapp.sentTo(action.from).length;
+	await whatsapp.inbound(action);
+	await settle();
+	return whatsapp.sentTo(action.from).slice(earlier);
+}

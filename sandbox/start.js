@@ -4,11 +4,9 @@ import { createLog } from '#server/log';
 import { openPort, startServer } from '#server/start';
 import { describeDemo, ensureDemo } from './demo.js';
 import { DISPLAY_NUMBER, openHome, PHONE_NUMBER_ID } from './home.js';
-import { sandboxMarketingRoutes } from './marketing-routes.js';
 import { sandboxRoutes } from './routes/routes.js';
 import { createSettle } from './settle.js';
 import { startStandIns } from './stand-ins/start.js';
-import { webAppRoutes } from './web-app.js';
 
 /** Stand-ins that share a home's keys and clock. */
 export const standInsFor = (home, directory) =>
@@ -25,8 +23,8 @@ export const standInsFor = (home, directory) =>
  * `environment` overrides settings; `webDir` is the app's web build.
  */
 export async function startSandbox(options) {
-	const { port = 0, directory, databaseUrl, now, demo = false, webDir, environment } = options;
-	const { log = createLog('warn') } = options;
+	const { port = 0, now, demo = false, webDir, environment, log = createLog('warn') } = options;
+	const { directory, databaseUrl, databaseDir } = options;
 	const opened = [];
 	const close = async () => {
 		for (const closeOne of opened.splice(0).reverse()) await closeOne();
@@ -37,7 +35,7 @@ export async function startSandbox(options) {
 		opened.push(() => listener.close());
 		const url = `http://127.0.0.1:${listener.address().port}`;
 
-		const home = await openHome({ directory, databaseUrl, log });
+		const home = await openHome({ directory, databaseUrl, databaseDir, log });
 		opened.push(home.unlock);
 		const { clock } = home;
 		clock.moveTo(now ?? Date.now());
@@ -66,9 +64,7 @@ export async function startSandbox(options) {
 			app.addHook('onRequest', async (request, reply) => {
 				if (!isReady && request.url === '/health') return reply.code(503).send();
 			});
-			await app.register(sandboxRoutes, { standIns, clock, settle, info });
-			await app.register(sandboxMarketingRoutes, { core });
-			if (webDir) await app.register(webAppRoutes, { webDir });
+			await app.register(sandboxRoutes, { core, standIns, settle, info, webDir });
 		});
 		opened.push(server.close);
 		standIns.whatsapp.connect(`${url}/webhooks/whatsapp`);

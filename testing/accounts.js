@@ -1,7 +1,7 @@
 // Plays the parts of signing in that happen outside the API: Google's screen and a browser's form.
 import { apiClient } from '#sandbox/practice-setup';
 import { randomToken, sha256 } from '#server/keys';
-import { PASSWORD } from './harness.js';
+import { PASSWORD } from './players.js';
 
 /** A bare account, before Onboarding. Resolves its API client. */
 export async function signUp(world, email, more) {

@@ -76,7 +76,7 @@ const UNFINISHED = {
 	'calendar tasks': 'calendar_tasks join calendar_connections using (professional_id, google_sub)',
 };
 
-export async function unfinishedWork(query, now = Date.now()) {
+export async function unfinishedWork(query, now) {
 	const counts = Object.entries(UNFINISHED).map(
 		([name, rows]) => `(select count(*) from ${rows}) as "${name}"`,
 	);
@@ -89,8 +89,8 @@ export async function unfinishedWork(query, now = Date.now()) {
 }
 
 /** All of the above, for a run in which nobody edits a calendar. */
-export const audit = async ({ query, standIns }) => [
+export const audit = async ({ query, standIns, clock }) => [
 	...overlapsAmong(await readAppointments(query)),
 	...(await calendarDisagreements(query, standIns.google)),
-	...(await unfinishedWork(query)),
+	...(await unfinishedWork(query, clock.now())),
 ];

@@ -1,8 +1,7 @@
 // Real `citas serve` processes on one PostgreSQL database, against stand-ins in this process.
-import { openHome, sandboxEnvironment } from '#sandbox/home';
+import { sandboxEnvironment } from '#sandbox/home';
 import { inSharedRounds } from '#sandbox/settle';
-import { standInsFor } from '#sandbox/start';
-import { createLog } from '#server/log';
+import { openBackstage } from './backstage.js';
 import { startCitas } from './command.js';
 import { playersOn } from './players.js';
 import { freePort } from './ports.js';
@@ -61,10 +60,8 @@ function createServer(port, environment) {
  */
 export async function startCluster({ processes = 2, environment, postgresUrl } = {}) {
 	const database = await createTestDatabase(postgresUrl);
-	const home = await openHome({ databaseUrl: database.url, log: createLog('silent') });
-	const standIns = await standInsFor(home);
-	const engine = await home.openEngine();
-	const query = async (text, values) => (await engine.executeSql(text, values)).rows;
+	const backstage = await openBackstage(database);
+	const { home, standIns, query } = backstage;
 
 	const ports = await Promise.all(Array.from({ length: processes }, freePort));
 	const url = `http://127.0.0.1:${ports[0]}`;
@@ -93,13 +90,6 @@ export async function startCluster({ processes = 2, environment, postgresUrl } =
 	}
 	const settle = inSharedRounds(() => until('the servers to finish their work', isIdle));
 
-	async function write(action) {
-		const before = standIns.whatsapp.sentTo(action.from).length;
-		await standIns.whatsapp.inbound(action);
-		await settle();
-		return standIns.whatsapp.sentTo(action.from).slice(before);
-	}
-
 	async function skipWaits() {
 		await query(END_WAITS);
 		await settle();
@@ -109,8 +99,7 @@ export async function startCluster({ processes = 2, environment, postgresUrl } =
 
 	async function close() {
 		await Promise.all(servers.map((server) => server.kill()));
-		await Promise.all([standIns.close(), engine.close()]);
-		await database.drop();
+		await backstage.close();
 	}
 
 	await Promise.all(servers.map((server) => server.start())).catch(async (error) => {
@@ -120,7 +109,7 @@ export async function startCluster({ processes = 2, environment, postgresUrl } =
 
 	const stage = { url, clock: home.clock, standIns, settle };
 	// Production honours no paid purchase, only the trial.
-	const players = playersOn({ ...stage, pro: 'monthly', write });
+	const players = playersOn({ ...stage, pro: 'monthly' });
 	const controls = { database, query, redeliver, skipWaits, cutConnections, close };
-	return { ...stage, ...players, ...controls, servers, nextServer, environment: settings };
+	return { ...stage, ...players, ...controls, servers, environment: settings };
 }

@@ -2,8 +2,8 @@
 import { apiClient } from '#sandbox/practice-setup';
 import { startSandbox as start } from '#sandbox/start';
 import { createLog } from '#server/log';
+import { newDatabase } from './database.js';
 import { playersOn } from './players.js';
-import { createTestDatabase } from './postgres.js';
 
 export { PASSWORD, slotsIn, titlesIn } from './players.js';
 
@@ -15,19 +15,18 @@ export const START = '2027-01-06T08:00:00-06:00';
  * It runs on PostgreSQL when TEST_DATABASE_URL is set, and else on PGlite.
  */
 export async function startSandbox({ now = START, ...options } = {}) {
-	const database = options.directory || options.databaseUrl ? null : await createTestDatabase();
+	const database = options.directory || options.databaseUrl ? null : await newDatabase();
 	const sandbox = await start({
 		log: createLog(process.env.TEST_LOG_LEVEL ?? 'error'),
-		databaseUrl: database?.url,
+		...database?.place,
 		now: Date.parse(now),
 		...options,
 	});
 	const api = apiClient(sandbox.url);
-	const write = async (action) => (await api.post('/sandbox/whatsapp/inbound', action)).replies;
 	const moveClockTo = (instant) =>
 		api.post('/sandbox/clock', { now: new Date(instant).toISOString() });
 
-	const players = playersOn({ ...sandbox, pro: 'yearly', write });
+	const players = playersOn({ ...sandbox, pro: 'yearly' });
 
 	return {
 		...sandbox,

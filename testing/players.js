@@ -2,6 +2,7 @@
 import assert from 'node:assert/strict';
 import { linkText } from '#schemas/link-code';
 import { apiClient, setUpPractice, weekdayHours } from '#sandbox/practice-setup';
+import { repliesTo } from '#sandbox/settle';
 import { DAY } from '#server/clock';
 import { localMidnight, toInstant } from '#server/scheduling/zone';
 
@@ -25,9 +26,9 @@ export const slotsIn = (message) => message.options.filter(({ title }) => /\d:\d
 
 export const titlesIn = (message) => message.options.map(({ title }) => title);
 
-function playPatient({ standIns, write }, from) {
-	const act = (action) => write({ from, ...action });
-	const received = () => standIns.whatsapp.sentTo(from);
+function playPatient({ standIns: { whatsapp }, settle }, from) {
+	const act = (action) => repliesTo({ from, ...action }, { whatsapp, settle });
+	const received = () => whatsapp.sentTo(from);
 
 	function only(replies) {
 		assert.equal(replies.length, 1, `expected one reply, got ${JSON.stringify(replies)}`);
@@ -73,8 +74,8 @@ function playPatient({ standIns, write }, from) {
 }
 
 /**
- * `stage` has the server's `url`, `clock`, `standIns` and `settle`, the `pro` product that it lets a
- * practice buy, and `write(action)`, which resolves the replies to something that a patient does.
+ * `stage` has the server's `url`, `clock`, `standIns` and `settle`, and the `pro` product that it
+ * lets a practice buy.
  */
 export function playersOn(stage) {
 	const { url, clock, standIns } = stage;
@@ -89,15 +90,17 @@ export function playersOn(stage) {
 		},
 
 		/** A live practice. Pass false for `profile`, `account`, `availability` or `pro` to skip that step. */
-		async practice({ profile, availability, pro = stage.pro, email, ...rest } = {}) {
+		async practice(settings = {}) {
 			const number = ++count;
-			const signIn = { email: email ?? `profesional${number}@example.com`, password: PASSWORD };
-			const { account = `agenda${number}@example.com` } = rest;
+			const { profile, availability, pro = stage.pro } = settings;
+			const { account = `agenda${number}@example.com` } = settings;
+			const email = settings.email ?? `profesional${number}@example.com`;
+			const signIn = { email, password: PASSWORD };
 			const { token } = await apiClient(url).post('/auth/signup', signIn);
 			const api = apiClient(url, token);
 			const device = `ExponentPushToken[phone-${number}]`;
-			await api.post('/devices', { token: device });
 			const me = await setUpPractice(api, standIns.google, {
+				device,
 				profile: profile !== false && { ...PROFILE, ...profile },
 				availability: availability !== false && { ...AVAILABILITY, ...availability },
 				account,

@@ -22,6 +22,7 @@ export async function createTestDatabase(serverUrl = process.env.TEST_DATABASE_U
 	const url = Object.assign(new URL(serverUrl), { pathname: name }).href;
 	return {
 		url,
+		place: { databaseUrl: url },
 		allowConnections: (may) =>
 			administer(serverUrl, `alter database ${name} allow_connections ${may}`),
 		drop: () => administer(serverUrl, `drop database ${name} with (force)`),

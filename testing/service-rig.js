@@ -15,6 +15,8 @@ export const SECRETS = {
 	googleClientSecret: 'client-secret',
 };
 
+const TIMEOUT_MS = 20_000;
+
 /** Stands where our webhook would, and keeps what arrives. */
 async function startReceiver() {
 	const receiver = { requests: [], status: 200 };
@@ -34,7 +36,7 @@ async function startReceiver() {
 }
 
 /** The real clients on fresh stand-ins, with no database and a clock that moves only when told. */
-export async function startServiceRig(t, { stateDir = null, timeoutMs = 20_000 } = {}) {
+export async function startServiceRig(t, { stateDir } = {}) {
 	const clock = { at: Date.parse('2027-01-06T09:00:00-06:00'), now: () => clock.at };
 	const standIns = await startStandIns({
 		clock,
@@ -53,7 +55,7 @@ export async function startServiceRig(t, { stateDir = null, timeoutMs = 20_000 }
 			version: 'v26.0',
 			token: SECRETS.whatsappToken,
 			businessAccountId: '1',
-			timeoutMs,
+			timeoutMs: TIMEOUT_MS,
 			...changes,
 		});
 	const googleWith = (changes) =>
@@ -62,7 +64,7 @@ export async function startServiceRig(t, { stateDir = null, timeoutMs = 20_000 }
 			clientSecret: SECRETS.googleClientSecret,
 			redirectUri: 'https://citas.example/oauth/google/callback',
 			baseUrl: standIns.google.url,
-			timeoutMs,
+			timeoutMs: TIMEOUT_MS,
 			clock,
 			...changes,
 		});

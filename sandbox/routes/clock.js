@@ -1,15 +1,12 @@
 import { z } from 'zod';
 import { DAY, MINUTE } from '#server/clock';
 import { Refusal } from '#server/http/refusal';
+import { instantSchema } from './fields.js';
 
 // The clock never goes back, so a mistyped year would spoil the sandbox for good.
 const LONGEST_JUMP = 3653 * DAY;
 
-const body = z.object({
-	now: z.iso
-		.datetime({ offset: true, error: 'Escribe la fecha como 2027-01-11T09:00:00-06:00.' })
-		.optional(),
-});
+const body = z.object({ now: instantSchema.optional() });
 
 const refuse = (message) => new Refusal(400, 'invalid_input', message, 'now');
 
@@ -19,7 +16,7 @@ export function clockRoutes(app, { clock, settle }) {
 		const jump = target - clock.now();
 		if (jump < -MINUTE) throw refuse('Esa hora ya pasó: el reloj solo avanza.');
 		if (jump > LONGEST_JUMP) throw refuse('El reloj avanza como máximo 10 años a la vez.');
-		if (jump > 0) await clock.moveTo(target);
+		clock.moveTo(target);
 		await settle();
 		return { now: new Date(clock.now()).toISOString() };
 	});

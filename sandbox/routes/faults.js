@@ -1,6 +1,5 @@
 import { z } from 'zod';
-import { accountSchema } from './google.js';
-import { personSchema } from './whatsapp.js';
+import { accountSchema, personSchema } from './fields.js';
 
 const common = {
 	count: z.int().min(1).optional(),
@@ -11,7 +10,7 @@ const eventCalls = ['list', 'get', 'insert', 'patch', 'delete', 'watch'].map(
 	(call) => `events.${call}`,
 );
 
-const body = z.discriminatedUnion('service', [
+const faultsOfEachService = [
 	z.strictObject({
 		...common,
 		service: z.literal('whatsapp'),
@@ -32,7 +31,10 @@ const body = z.discriminatedUnion('service', [
 		service: z.literal('push'),
 		match: z.enum(['send', 'receipts']).optional(),
 	}),
-]);
+];
+const body = z.discriminatedUnion('service', faultsOfEachService, {
+	error: '`service` debe ser whatsapp, google o push.',
+});
 
 export function faultRoutes(app, { standIns, settle }) {
 	app.post('/sandbox/faults', { schema: { body } }, async (request, reply) => {
@@ -43,7 +45,7 @@ export function faultRoutes(app, { standIns, settle }) {
 	});
 
 	app.delete('/sandbox/faults', async (_request, reply) => {
-		for (const service of ['whatsapp', 'google', 'push']) standIns[service].recover();
+		standIns.recover();
 		await settle();
 		return reply.code(204).send();
 	});

@@ -2,13 +2,9 @@ import { z } from 'zod';
 import { GRANTS } from '#sandbox/stand-ins/google/oauth';
 import { ServiceError } from '#sandbox/stand-ins/service';
 import { Refusal } from '#server/http/refusal';
+import { accountSchema, instantSchema } from './fields.js';
 
 const EVENTS = '/sandbox/google/:account/events';
-
-export const accountSchema = z
-	.string()
-	.trim()
-	.regex(/^[^\s@]+@[^\s@]+$/, 'Escribe un correo como ana@gmail.com.');
 
 const consentSchema = z.object({
 	url: z.url(),
@@ -25,10 +21,9 @@ const eventSchema = z.looseObject({
 	attendees: z.array(z.looseObject({})).nullish(),
 	recurrence: z.array(z.string()).min(1).nullish(),
 });
-const instant = z.iso.datetime({ offset: true }).optional();
 const spanSchema = z.object({
-	timeMin: instant,
-	timeMax: instant,
+	timeMin: instantSchema.optional(),
+	timeMax: instantSchema.optional(),
 	singleEvents: z.enum(['true', 'false']).optional(),
 });
 const params = z.object({ account: accountSchema, id: z.string().optional() });

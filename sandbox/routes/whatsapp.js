@@ -1,21 +1,10 @@
 import { z } from 'zod';
+import { repliesTo } from '#sandbox/settle';
 import { MEDIA_KINDS } from '#sandbox/stand-ins/whatsapp/inbound';
 import { Refusal } from '#server/http/refusal';
-import { isUserId } from '#server/services/whatsapp/phone';
+import { personSchema } from './fields.js';
 
 const WEBHOOK_BYTES = 4 * 1024 * 1024;
-const NOT_A_PERSON = 'Escribe un teléfono como +52 55 1234 5678, o un id de usuario de WhatsApp.';
-
-/** A phone as people write it, Mexican when it has ten digits and no plus, or a user id. */
-export const personSchema = z
-	.string(NOT_A_PERSON)
-	.trim()
-	.overwrite((text) => {
-		if (isUserId(text)) return text;
-		const compact = text.replace(/[\s().-]/g, '');
-		return /^\d{10}$/.test(compact) ? `52${compact}` : compact.replace(/^\+/, '');
-	})
-	.refine((text) => isUserId(text) || /^\d{6,16}$/.test(text), NOT_A_PERSON);
 
 const actionSchema = z
 	.object({
@@ -33,12 +22,9 @@ const actionSchema = z
 const withDate = ({ at, ...message }) => ({ ...message, at: new Date(at) });
 
 export function whatsappRoutes(app, { whatsapp, settle }) {
-	app.post('/sandbox/whatsapp/inbound', { schema: { body: actionSchema } }, async ({ body }) => {
-		const earlier = whatsapp.sentTo(body.from).length;
-		await whatsapp.inbound(body);
-		await settle();
-		return { replies: whatsapp.sentTo(body.from).slice(earlier).map(withDate) };
-	});
+	app.post('/sandbox/whatsapp/inbound', { schema: { body: actionSchema } }, async ({ body }) => ({
+		replies: (await repliesTo(body, { whatsapp, settle })).map(withDate),
+	}));
 
 	const anyJson = { bodyLimit: WEBHOOK_BYTES, schema: { body: z.unknown() } };
 	app.post('/sandbox/whatsapp/webhook', anyJson, async ({ body }) => {

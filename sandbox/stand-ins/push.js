@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { gunzipSync } from 'node:zlib';
 import { z } from 'zod';
-import { createService, ServiceError } from './service.js';
+import { DAY } from '#server/clock';
+import { createService, parsedOr, ServiceError } from './service.js';
 import { openState } from './state.js';
 
 const MESSAGE_BYTES = 4096;
-const RECEIPT_LIFE_MS = 24 * 3_600_000;
+const RECEIPT_LIFE = DAY;
 const TOKEN = /^Expo(nent)?PushToken\[.+\]$|^[a-z\d]{8}(-[a-z\d]{4}){3}-[a-z\d]{12}$/i;
 
 const messageSchema = z.looseObject({
@@ -20,13 +21,8 @@ const receiptsSchema = z.object({ ids: z.array(z.string()).max(1000) });
 
 const expoError = (status, code, message = code) =>
 	new ServiceError(status, { errors: [{ code, message }] });
+const invalid = (description) => expoError(400, 'VALIDATION_ERROR', description);
 const failure = (error) => ({ status: 'error', message: error, details: { error } });
-
-function validated(schema, body) {
-	const { data, error } = schema.safeParse(body);
-	if (error) throw expoError(400, 'VALIDATION_ERROR', z.prettifyError(error));
-	return data;
-}
 
 /** Expo's push service. */
 export async function startPush({ clock, stateDir }) {
@@ -57,7 +53,7 @@ export async function startPush({ clock, stateDir }) {
 	app.post(
 		'/--/api/v2/push/send',
 		operation('send', ({ body }) => {
-			const messages = validated(z.array(messageSchema), [body].flat()).flatMap((message) =>
+			const messages = parsedOr(invalid, z.array(messageSchema), [body].flat()).flatMap((message) =>
 				[message.to].flat().map((to) => ({ ...message, to })),
 			);
 			if (messages.length > 100) throw expoError(400, 'PUSH_TOO_MANY_NOTIFICATIONS');
@@ -69,8 +65,8 @@ export async function startPush({ clock, stateDir }) {
 	app.post(
 		'/--/api/v2/push/getReceipts',
 		operation('receipts', ({ body }) => {
-			const receipts = validated(receiptsSchema, body)
-				.ids.filter((id) => pushes.get(id)?.message.at + RECEIPT_LIFE_MS > clock.now())
+			const receipts = parsedOr(invalid, receiptsSchema, body)
+				.ids.filter((id) => pushes.get(id)?.message.at + RECEIPT_LIFE > clock.now())
 				.map((id) => [id, pushes.get(id).lost ? failure('DeviceNotRegistered') : { status: 'ok' }]);
 			return { data: Object.fromEntries(receipts) };
 		}),

@@ -1,5 +1,6 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import Fastify from 'fastify';
+import { z } from 'zod';
 
 /** An answer in the imitated service's own error format. */
 export class ServiceError extends Error {
@@ -7,6 +8,13 @@ export class ServiceError extends Error {
 		super(body?.error?.message ?? body?.error_description ?? `HTTP ${status}`);
 		Object.assign(this, { status, body });
 	}
+}
+
+/** Parses with a zod schema, or throws the `ServiceError` that `refuse(description)` makes. */
+export function parsedOr(refuse, schema, value) {
+	const { data, error } = schema.safeParse(value);
+	if (error) throw refuse(z.prettifyError(error));
+	return data;
 }
 
 export const bearerOf = (request) => /^Bearer (.+)$/.exec(request.headers.authorization)?.[1];

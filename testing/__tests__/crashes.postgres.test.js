@@ -16,8 +16,7 @@ after(() => cluster.close());
 
 async function crashAndRestart(meanwhile) {
 	await Promise.all(cluster.servers.map((server) => server.kill()));
-	google.recover();
-	whatsapp.recover();
+	cluster.standIns.recover();
 	meanwhile?.();
 	await Promise.all(cluster.servers.map((server) => server.start()));
 	// The statuses that found nobody are delivered again.

@@ -64,12 +64,12 @@ async function storm(cluster, dice, crowd, { total, kills, breakDatabase }) {
 }
 
 async function comeToRest(cluster, { skipsWaits }) {
-	for (const service of Object.values(cluster.standIns)) service.recover?.();
+	cluster.standIns.recover();
 	cluster.redeliver();
 	const isAtRest = async () => {
 		await cluster.settle();
 		if (skipsWaits) await cluster.skipWaits();
-		return (await unfinishedWork(cluster.query)).length === 0;
+		return (await unfinishedWork(cluster.query, cluster.clock.now())).length === 0;
 	};
 	// Whatever is still unfinished after this, the verdict names.
 	await until('rest', isAtRest, { within: 8 * MINUTE, every: SECOND }).catch(() => {});

@@ -81,8 +81,7 @@ export function createMishaps(stage, dice, reconnect) {
 		},
 		strikeReminder: cause,
 		async endAll() {
-			google.recover();
-			whatsapp.recover();
+			stage.standIns.recover();
 			stage.crashAfter(Infinity);
 			await stage.settle();
 			stage.relay.setFaithful(true);

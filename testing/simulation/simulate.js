@@ -15,6 +15,9 @@ const CLOCK_CHANGE = Date.parse('2027-03-14T02:00:00-08:00');
 // Past the wait for a status or a quiet calendar; two of them are past a poll.
 const BREATH = 151 * SECOND;
 
+// A stalled call costs this much real time. One that is merely slow counts as one more fault.
+const SERVICE_TIMEOUT_MS = 700;
+
 const TWISTS = {
 	nothing: 12,
 	changedJustBefore: 4,
@@ -150,7 +153,8 @@ async function play(stage, dice, { practices: practiceCount, end, roundsPerDay, 
 /** Plays `days` of life in some `practices`. Resolves its `figures`, and any `breaches` as lines. */
 export async function simulate({ seed, days, ...size }) {
 	const dice = createDice(seed);
-	const stage = await openStage({ dice, now: CLOCK_CHANGE - (days / 2) * DAY });
+	const now = CLOCK_CHANGE - (days / 2) * DAY;
+	const stage = await openStage({ dice, now, serviceTimeoutMs: SERVICE_TIMEOUT_MS });
 	try {
 		return await play(stage, dice, { ...size, end: CLOCK_CHANGE + (days / 2) * DAY });
 	} finally {

@@ -1,36 +1,31 @@
 // The real server on a movable clock, in this process, where it can be stopped or made to crash.
 import { EventEmitter } from 'node:events';
-import { openHome } from '#sandbox/home';
 import { createSettle, inSharedRounds } from '#sandbox/settle';
-import { standInsFor } from '#sandbox/start';
 import { MINUTE } from '#server/clock';
 import { openCore } from '#server/core';
 import { createLog } from '#server/log';
 import { openPort, startServer } from '#server/start';
+import { openBackstage } from '../backstage.js';
+import { newDatabase } from '../database.js';
+import { mortalEngine } from '../mortal-engine.js';
 import { playersOn } from '../players.js';
 import { freePort } from '../ports.js';
-import { createTestDatabase } from '../postgres.js';
-import { mortalEngine } from '../mortal-engine.js';
 import { startRelay } from './relay.js';
 
-// A stalled call costs this much real time. One that is merely slow counts as one more fault.
-const SERVICE_TIMEOUT_MS = 700;
 // What the queue does by itself, after ten seconds of real time without a heartbeat.
 const RETRY_ORPHANED_JOBS = `update pgboss.job set state = 'retry' where state = 'active'`;
 
 /**
  * `news` tells of 'down' and 'up', of 'whatsapp failed', of 'google failed' (with the practice's
- * id), and of each 'exception' that no crash explains.
+ * id), and of each 'exception' that no crash explains. From its second life on, the server waits
+ * `serviceTimeoutMs` for a service.
  */
-export async function openStage({ dice, now }) {
+export async function openStage({ dice, now, serviceTimeoutMs }) {
 	const news = new EventEmitter();
-	const database = await createTestDatabase();
-	const home = await openHome({ databaseUrl: database?.url, log: createLog('silent') });
+	const backstage = await openBackstage(await newDatabase());
+	const { home, standIns, engine, query } = backstage;
 	const { clock } = home;
 	clock.moveTo(now);
-	const standIns = await standInsFor(home);
-	const engine = await home.openEngine();
-	const query = async (text, values) => (await engine.executeSql(text, values)).rows;
 	const port = await freePort();
 	const url = `http://127.0.0.1:${port}`;
 	let life = null;
@@ -42,7 +37,7 @@ export async function openStage({ dice, now }) {
 		else if (err && level >= 50 && !isDead()) news.emit('exception', { msg, ...err });
 	}
 
-	async function start(timeoutMs = SERVICE_TIMEOUT_MS) {
+	async function start(timeoutMs = serviceTimeoutMs) {
 		const settings = home.settingsFor({ url, standIns }, { SERVICE_TIMEOUT_MS: `${timeoutMs}` });
 		const mortal = mortalEngine(engine);
 		const log = createLog('warn', { write: (line) => readLog(line, mortal) });
@@ -54,7 +49,8 @@ export async function openStage({ dice, now }) {
 			return result;
 		};
 		const server = await startServer(core, await openPort('127.0.0.1', port));
-		life = { ...server, engine: mortal, settle: createSettle({ ...server, ...standIns, core }) };
+		const settle = createSettle({ core, workers: server.workers, whatsapp: standIns.whatsapp });
+		life = { ...server, engine: mortal, settle };
 		news.emit('up');
 	}
 
@@ -88,17 +84,10 @@ export async function openStage({ dice, now }) {
 	const relay = await startRelay({ dice: dice.fork(), deliver, onWebhook });
 	standIns.whatsapp.connect(relay.url);
 
-	async function write(action) {
-		const earlier = standIns.whatsapp.sentTo(action.from).length;
-		await standIns.whatsapp.inbound(action);
-		await settle();
-		return standIns.whatsapp.sentTo(action.from).slice(earlier);
-	}
-
 	// Setting up must not fail on a slow machine, so the first life is a patient one.
 	await start(MINUTE);
 	return {
-		...playersOn({ url, clock, standIns, settle, write, pro: 'yearly' }),
+		...playersOn({ url, clock, standIns, settle, pro: 'yearly' }),
 		...{ clock, standIns, relay, news, query, settle, start, stop },
 		isUp: () => Boolean(life),
 		crashes: () => crashes,
@@ -106,8 +95,7 @@ export async function openStage({ dice, now }) {
 		async close() {
 			if (life) await stop();
 			relay.close();
-			await Promise.all([standIns.close(), engine.close()]);
-			await database?.drop();
+			await backstage.close();
 		},
 	};
 }

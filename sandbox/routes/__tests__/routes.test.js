@@ -12,7 +12,7 @@ const HOUR_LONG = {
 let world;
 let practice;
 before(async () => {
-	world = await startSandbox();
+	world = await startSandbox({ demo: true });
 	practice = await world.practice();
 });
 after(() => world.close());
@@ -85,6 +85,23 @@ test('a fault lasts until it is cleared', async () => {
 	await call('DELETE', '/faults');
 	assert.match((await patient.say('quiero una cita el lunes')).options[0].title, /\d:\d\d/);
 	assert.equal((await call('POST', '/faults', { service: 'google', match: 'send' })).status, 400);
+});
+
+test('a mistyped service or time is refused with what is expected', async () => {
+	const fault = await call('POST', '/faults', { service: 'meta' });
+	assert.match(fault.body.error.message, /whatsapp, google o push/);
+	const listing = await call('GET', `${EVENTS}?timeMin=ayer`);
+	assert.match(listing.body.error.message, /Escribe la fecha como/);
+});
+
+test("the demo practice's pushes are there for the page to show", async () => {
+	const { demo } = (await call('GET', '/info')).body;
+	const pushes = async () => (await call('GET', '/push/sent')).body.items;
+	const patient = world.patient();
+	await patient.join(demo);
+	const earlier = await pushes();
+	await patient.say('quiero hablar con una persona');
+	assert.equal((await pushes()).length, earlier.length + 1);
 });
 
 test('the root leads to the page', async () => {

@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
+import { DAY } from '#server/clock';
+import { createListeners } from '../listeners.js';
+import { parsedOr } from '../service.js';
 import { apiError } from './google-error.js';
 
-const LIFE_MS = 7 * 24 * 3_600_000;
+const CHANNEL_LIFE = 7 * DAY;
 
 const watchSchema = z.object({
 	id: z.string().regex(/^[\w+/=-]{1,64}$/),
@@ -14,7 +17,7 @@ const watchSchema = z.object({
 /** Watch channels. A notice goes to the listeners as `{ address, headers }`; no address is called. */
 export function createChannels({ state, clock }) {
 	const byAccount = state.table('channels');
-	const listeners = new Set();
+	const listeners = createListeners();
 	let messageNumber = 0;
 
 	const everOpened = (account) => byAccount.get(account) ?? [];
@@ -30,19 +33,23 @@ export function createChannels({ state, clock }) {
 			'x-goog-resource-state': resourceState,
 			'x-goog-message-number': String(++messageNumber),
 		};
-		for (const listener of listeners) listener({ address, headers });
+		listeners.tell({ address, headers });
 	}
 
 	return {
 		openOf,
+		onNotice: listeners.add,
 
 		open(account, body) {
-			const { data, error } = watchSchema.safeParse(body);
-			if (error) throw apiError(400, z.prettifyError(error));
-			if (everOpened(account).some(({ id }) => id === data.id)) {
+			const asked = parsedOr((description) => apiError(400, description), watchSchema, body);
+			if (everOpened(account).some(({ id }) => id === asked.id)) {
 				throw apiError(400, 'Channel id not unique', 'channelIdNotUnique');
 			}
-			const channel = { ...data, resourceId: randomUUID(), expiration: clock.now() + LIFE_MS };
+			const channel = {
+				...asked,
+				resourceId: randomUUID(),
+				expiration: clock.now() + CHANNEL_LIFE,
+			};
 			byAccount.set(account, [...everOpened(account), channel]);
 			// Google's first notice can overtake its answer.
 			notify(channel, 'sync');
@@ -59,11 +66,6 @@ export function createChannels({ state, clock }) {
 
 		noteChange(account) {
 			for (const channel of openOf(account)) notify(channel, 'exists');
-		},
-
-		onNotice(listener) {
-			listeners.add(listener);
-			return () => listeners.delete(listener);
 		},
 	};
 }

@@ -19,10 +19,8 @@ const edgeSchema = z
 export const hasOffset = (dateTime) =>
 	HAS_OFFSET.test(dateTime) && !Number.isNaN(Date.parse(dateTime));
 
-export const localMidnight = (date, zone) => fromZonedTime(`${date}T00:00:00`, zone).getTime();
-
 export const instantOf = ({ date, dateTime }, calendarZone) =>
-	date ? localMidnight(date, calendarZone) : Date.parse(dateTime);
+	date ? fromZonedTime(`${date}T00:00:00`, calendarZone).getTime() : Date.parse(dateTime);
 
 export const withOffset = (instant, zone) =>
 	formatInTimeZone(instant, zone, "yyyy-MM-dd'T'HH:mm:ssxxx");

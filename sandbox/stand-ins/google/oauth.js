@@ -1,10 +1,12 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { z } from 'zod';
+import { MINUTE, SECOND } from '#server/clock';
+import { parsedOr } from '../service.js';
 import { apiError, oauthError } from './google-error.js';
 
 export const GRANTS = ['all', 'no_scope', 'no_refresh_token', 'deny'];
 
-const CODE_LIFE_MS = 10 * 60_000;
+const CODE_LIFE = 10 * MINUTE;
 const ACCESS_SECONDS = 3599;
 const CALENDAR_SCOPE = /^https:\/\/www\.googleapis\.com\/auth\/calendar(\.events(\.owned)?)?$/;
 
@@ -50,17 +52,14 @@ export function createOAuth({ state, clock, secrets, idTokens }) {
 	}
 
 	const accessFor = ({ id, scope }) => ({
-		access_token: `ya29.${id}.${Math.round(clock.now()) + ACCESS_SECONDS * 1000}`,
+		access_token: `ya29.${id}.${Math.round(clock.now()) + ACCESS_SECONDS * SECOND}`,
 		expires_in: ACCESS_SECONDS,
 		token_type: 'Bearer',
 		scope,
 	});
 
-	function checkedRequest(query) {
-		const { data, error } = schema.safeParse(query);
-		if (error) throw oauthError('invalid_request', z.prettifyError(error));
-		return data;
-	}
+	const checkedRequest = (query) =>
+		parsedOr((description) => oauthError('invalid_request', description), schema, query);
 
 	/** What Google sends back to the redirect address once the person has chosen. */
 	async function decide(query, account, grant) {
@@ -88,7 +87,7 @@ export function createOAuth({ state, clock, secrets, idTokens }) {
 	async function redeemCode(form) {
 		const issued = codes.get(form.code);
 		codes.delete(form.code);
-		if (!issued || issued.at + CODE_LIFE_MS < clock.now())
+		if (!issued || issued.at + CODE_LIFE < clock.now())
 			throw oauthError('invalid_grant', 'Bad code');
 		const { request, account, scope, era, isOffline } = issued;
 		if (request.redirect_uri !== form.redirect_uri)

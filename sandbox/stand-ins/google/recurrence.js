@@ -1,8 +1,8 @@
 import { fromZonedTime } from 'date-fns-tz';
+import { DAY } from '#server/clock';
 import { instantOf, withOffset } from './event-times.js';
 import { apiError } from './google-error.js';
 
-const DAY_MS = 24 * 3_600_000;
 const LONGEST_SERIES_DAYS = 3660;
 const WEEKDAYS = ['SU', 'MO', 'TU', 'WE', 'TH', 'FR', 'SA'];
 const RULE_PART =
@@ -25,7 +25,7 @@ export function readRule(recurrence) {
 
 /** Local dates are held as UTC midnights here, so that a day is always 24 hours long. */
 function repeatsOn(day, first, { FREQ, INTERVAL = 1, BYDAY }) {
-	const days = (day - first) / DAY_MS;
+	const days = (day - first) / DAY;
 	const weekday = WEEKDAYS[day.getUTCDay()];
 	if (FREQ === 'DAILY') return days % INTERVAL === 0 && (BYDAY ?? weekday).includes(weekday);
 	if (FREQ === 'WEEKLY') {
@@ -47,7 +47,7 @@ export function occurrencesOf(series, { from, to }, calendarZone) {
 	const length = instantOf(series.end, 'UTC') - begins;
 	const local = series.start.date ?? withOffset(begins, zone);
 	const first = new Date(local.slice(0, 10));
-	const last = Math.min(to + DAY_MS, first.getTime() + LONGEST_SERIES_DAYS * DAY_MS);
+	const last = Math.min(to + DAY, first.getTime() + LONGEST_SERIES_DAYS * DAY);
 
 	function timesOn(day) {
 		if (series.start.date) {
@@ -59,10 +59,10 @@ export function occurrencesOf(series, { from, to }, calendarZone) {
 	}
 
 	const occurrences = [];
-	for (let day = first.getTime(), count = 0; day <= last && count < COUNT; day += DAY_MS) {
+	for (let day = first.getTime(), count = 0; day <= last && count < COUNT; day += DAY) {
 		if (!repeatsOn(new Date(day), first, rule)) continue;
 		count++;
-		if (day + length + 2 * DAY_MS < from) continue;
+		if (day + length + 2 * DAY < from) continue;
 		const { start, end } = timesOn(day);
 		const stamp = compact(start.date ?? new Date(start.dateTime).toISOString());
 		if (stamp.slice(0, UNTIL.length) > UNTIL) break;
@@ -76,6 +76,6 @@ export function occurrencesOf(series, { from, to }, calendarZone) {
 /** The occurrence with an id such as `series_20270111T150000Z`, if the series has it. */
 export function occurrenceById(series, id, calendarZone) {
 	const day = Date.parse(id.replace(/^.*_(\d{4})(\d\d)(\d\d).*$/, '$1-$2-$3'));
-	const span = { from: day - DAY_MS, to: day + 2 * DAY_MS };
+	const span = { from: day - DAY, to: day + 2 * DAY };
 	return occurrencesOf(series, span, calendarZone).find((occurrence) => occurrence.id === id);
 }

@@ -4,16 +4,15 @@ import { openState } from '../state.js';
 import { createCalendars } from './calendars.js';
 import { createChannels } from './channels.js';
 import { consentPage, grantChosenIn, returnAddress } from './consent-page.js';
-import { listPage, matchingEvents } from './event-list.js';
+import { listPage } from './event-list.js';
 import { applyFieldMask } from './field-mask.js';
 import { apiError, oauthError } from './google-error.js';
 import { createIdTokens } from './id-tokens.js';
 import { createOAuth } from './oauth.js';
+import { accountName, ownerControls } from './owner.js';
 
 const CONSENT = '/o/oauth2/v2/auth';
 const EVENTS = '/calendar/v3/calendars/primary/events';
-
-const nameOf = (account) => account.trim().toLowerCase();
 
 const errorFor = ({ status = 503, code }, operation) =>
 	['token', 'revoke'].includes(operation)
@@ -26,7 +25,7 @@ function serveOAuth({ app, operation }, { oauth, idTokens }) {
 		reply.type('text/html; charset=utf-8').send(consentPage(oauth.checkedRequest(query))),
 	);
 	app.post(CONSENT, async ({ query, body = {} }, reply) => {
-		const answer = await oauth.decide(query, nameOf(body.account ?? ''), grantChosenIn(body));
+		const answer = await oauth.decide(query, accountName(body.account ?? ''), grantChosenIn(body));
 		return reply.redirect(returnAddress(query, answer), 303);
 	});
 	const issueTokens = ({ body }) => oauth.issueTokens(body);
@@ -65,38 +64,6 @@ function serveCalendar({ app, operation }, { oauth, calendars, channels, paging 
 	);
 }
 
-/** In Google's own app a new time replaces the old one, whether either is all-day or not. */
-const asOwnerEdit = ({ start, end, ...changes }) => ({
-	...changes,
-	...(start && { start: { date: null, dateTime: null, ...start } }),
-	...(end && { end: { date: null, dateTime: null, ...end } }),
-});
-
-/** What the owner of an account can do. Each takes the account's address first. */
-function ownerControls({ oauth, idTokens, calendars, channels }) {
-	const events = (account, query) =>
-		matchingEvents(calendars.calendarOf(account), query).map(({ event }) => event);
-	const controls = {
-		listEvents: (account, query = {}) => events(account, query),
-		allEvents: (account) => events(account, { showDeleted: 'true' }),
-		insertEvent: calendars.insert,
-		patchEvent: (account, id, changes) => calendars.patch(account, id, asOwnerEdit(changes)),
-		deleteEvent: calendars.remove,
-		revoke: oauth.revoke,
-		channels: channels.openOf,
-		signIdToken: idTokens.sign,
-		setTimeZone: (account, timeZone) => calendars.configure(account, { timeZone }),
-		expireSyncTokens: (account) =>
-			calendars.configure(account, { syncEra: calendars.calendarOf(account).syncEra + 1 }),
-	};
-	return Object.fromEntries(
-		Object.entries(controls).map(([name, control]) => [
-			name,
-			(account, ...rest) => control(nameOf(account), ...rest),
-		]),
-	);
-}
-
 /** Google's sign-in, consent and Calendar, all on one origin. */
 export async function startGoogle({ clock, stateDir, secrets }) {
 	const state = openState(stateDir, 'google');
@@ -110,7 +77,7 @@ export async function startGoogle({ clock, stateDir, secrets }) {
 		oauth.ownerOf({ bearer: bearerOf(request), refreshToken: request.body?.refresh_token });
 	const service = createService({
 		errorFor,
-		concerns: ({ account }, request) => !account || nameOf(account) === ownerOf(request),
+		concerns: ({ account }, request) => !account || accountName(account) === ownerOf(request),
 	});
 	serveOAuth(service, parts);
 	serveCalendar(service, parts);
@@ -123,7 +90,7 @@ export async function startGoogle({ clock, stateDir, secrets }) {
 
 		async consent({ url, account, grant = 'all' }) {
 			const query = Object.fromEntries(new URL(url).searchParams);
-			const answer = await oauth.decide(query, nameOf(account), grant);
+			const answer = await oauth.decide(query, accountName(account), grant);
 			if (answer.error) return answer;
 			return {
 				...(answer.code ? { code: answer.code } : { idToken: answer.id_token }),

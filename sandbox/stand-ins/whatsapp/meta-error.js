@@ -1,4 +1,4 @@
-import { ServiceError } from '../service.js';
+import { parsedOr, ServiceError } from '../service.js';
 
 const TITLES = {
 	100: 'Invalid parameter',
@@ -30,9 +30,5 @@ export const metaError = (code, details, status = STATUSES[code] ?? 400) =>
 	});
 
 /** Parses with a zod schema, and refuses with the code that Meta would use. */
-export function validated(schema, value, code = 100) {
-	const { data, error } = schema.safeParse(value);
-	if (!error) return data;
-	const [{ path, message }] = error.issues;
-	throw metaError(code, `${path.join('.')}: ${message}`);
-}
+export const validated = (schema, value, code = 100) =>
+	parsedOr((description) => metaError(code, description), schema, value);

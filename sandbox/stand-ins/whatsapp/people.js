@@ -1,7 +1,8 @@
 import { createHash } from 'node:crypto';
+import { DAY } from '#server/clock';
 import { isUserId, phoneKey } from '#server/services/whatsapp/phone';
 
-const WINDOW_MS = 24 * 3_600_000;
+const WINDOW = DAY;
 
 export const addressOf = (phoneOrUserId) =>
 	isUserId(phoneOrUserId) ? phoneOrUserId : phoneKey(phoneOrUserId);
@@ -42,9 +43,7 @@ export function createPeople({ state, clock }) {
 		},
 
 		isWindowOpen: (phoneOrUserId) =>
-			addressesOf(phoneOrUserId).some(
-				(address) => lastWrote.get(address) + WINDOW_MS > clock.now(),
-			),
+			addressesOf(phoneOrUserId).some((address) => lastWrote.get(address) + WINDOW > clock.now()),
 
 		record(phoneOrUserId, direction, message) {
 			const serial = messages.size();

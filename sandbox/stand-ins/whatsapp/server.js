@@ -1,5 +1,6 @@
 import { isUserId } from '#server/services/whatsapp/phone';
 import { readWebhook } from '#server/services/whatsapp/webhook-items';
+import { createListeners } from '../listeners.js';
 import { bearerOf, createService, ServiceError } from '../service.js';
 import { openState } from '../state.js';
 import { inboundValue, newMessageId } from './inbound.js';
@@ -28,7 +29,7 @@ export async function startWhatsApp({ clock, stateDir, secrets, phoneNumberId, d
 	const webhooks = createWebhooks({ state, clock, appSecret: secrets.whatsappAppSecret });
 	const templates = createTemplates();
 	const rates = createRates(clock);
-	const listeners = new Set();
+	const listeners = createListeners();
 	const enabled = { statuses: true, rateLimits: true };
 	const businessPhone = displayNumber.replace(/\D/g, '');
 	const metadata = { display_phone_number: businessPhone, phone_number_id: phoneNumberId };
@@ -50,7 +51,7 @@ export async function startWhatsApp({ clock, stateDir, secrets, phoneNumberId, d
 		people.record(sending.person, 'received', message);
 		if (enabled.statuses) for (const status of ['sent', 'delivered']) report(sending, status);
 		const { person: to, callbackData } = sending;
-		for (const listener of listeners) listener({ to, callbackData, ...message });
+		listeners.tell({ to, callbackData, ...message });
 	}
 
 	function send({ body }, _reply, fault) {
@@ -83,7 +84,6 @@ export async function startWhatsApp({ clock, stateDir, secrets, phoneNumberId, d
 	const describe = () => ({
 		id: phoneNumberId,
 		display_phone_number: displayNumber,
-		verified_name: 'Citas',
 		quality_rating: 'GREEN',
 	});
 	const listTemplates = ({ query }) => templates.page(query.after);
@@ -137,10 +137,7 @@ export async function startWhatsApp({ clock, stateDir, secrets, phoneNumberId, d
 			people.chatOf(person).map(({ direction, message }) => ({ direction, ...message })),
 		setStatuses: (isOn) => void (enabled.statuses = isOn),
 		setRateLimits: (isOn) => void (enabled.rateLimits = isOn),
-		onSent(listener) {
-			listeners.add(listener);
-			return () => listeners.delete(listener);
-		},
+		onSent: listeners.add,
 		close: () => app.close().then(webhooks.close).then(state.close),
 	};
 }

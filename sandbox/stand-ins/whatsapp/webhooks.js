@@ -1,7 +1,8 @@
 import { createHmac, randomUUID } from 'node:crypto';
 import { Agent, request } from 'undici';
+import { DAY } from '#server/clock';
 
-const RETRY = { firstMs: 250, longestMs: 15_000, forMs: 7 * 24 * 3_600_000 };
+const RETRY = { firstMs: 250, longestMs: 15_000, forMs: 7 * DAY };
 const ANSWER_WITHIN_MS = 20_000;
 // The same bytes would be refused again, so a sandbox gains nothing by repeating them for a week.
 const FINAL_STATUSES = new Set([200, 400, 413]);

@@ -4,9 +4,9 @@ import { historyCsv, subscribersCsv, withdrawalsCsv } from '#server/marketing/li
 import { sinceSchema } from '#server/marketing/since';
 
 /** What `citas marketing … --data DIR` reads while this sandbox holds that directory. */
-export async function sandboxMarketingRoutes(app, { core }) {
+export function marketingRoutes(app, { core }) {
 	const list = (path, schema, csvOf) =>
-		app.get(`/sandbox/marketing/${path}`, { config: { public: true }, schema }, (request, reply) =>
+		app.get(`/sandbox/marketing/${path}`, { schema }, (request, reply) =>
 			reply.type('text/csv; charset=utf-8').send(Readable.from(csvOf(request))),
 		);
 

@@ -10,10 +10,9 @@ minutos; la terminal muestra el avance. Mientras, <a href="/sandbox/">prueba el 
 /** Serves the app's web build at /app/. It may appear, or be replaced, while the sandbox runs. */
 export async function webAppRoutes(app, { webDir }) {
 	await app.register(staticFiles, { root: webDir, serve: false, suppressWarning: true });
-	const open = { config: { public: true } };
 
-	app.get('/app', open, (_request, reply) => reply.redirect('/app/'));
-	app.get('/app/*', open, (request, reply) => {
+	app.get('/app', (_request, reply) => reply.redirect('/app/'));
+	app.get('/app/*', (request, reply) => {
 		if (!existsSync(path.join(webDir, 'index.html'))) {
 			return reply.code(503).type('text/html').send(NOT_BUILT);
 		}
