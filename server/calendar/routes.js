@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import { loadPractice } from '#server/accounts/practice';
 import { DAY, SECOND } from '#server/clock';
+import * as answers from '#server/http/answers';
 import { inOrder, instantQuery } from '#server/http/instants';
 import { Refusal } from '#server/http/refusal';
 import { readCalendar } from '#server/scheduling/busy-time';
@@ -20,6 +21,14 @@ const busyQuery = z
 		`Consulta como máximo ${LONGEST_RANGE_DAYS} días a la vez.`,
 	);
 
+const SCHEMAS = {
+	busy: {
+		summary: "The calendar's busy time, without our own appointments",
+		querystring: busyQuery,
+		response: { 200: answers.listOf(answers.busyTime) },
+	},
+};
+
 /** Of these event ids, the ones that the Agenda shows as appointments, or that are on their way out. */
 async function ourEventIds(db, professionalId, ids) {
 	const { rows } = await sql`
@@ -33,7 +42,7 @@ async function ourEventIds(db, professionalId, ids) {
 }
 
 export async function calendarRoutes(app, { core }) {
-	app.get('/calendar/busy', { schema: { querystring: busyQuery } }, async (request) => {
+	app.get('/calendar/busy', { schema: SCHEMAS.busy }, async (request) => {
 		const practice = await loadPractice(core.db, request.professionalId);
 		const range = { from: Date.parse(request.query.from), to: Date.parse(request.query.to) };
 		const events = await readCalendar(core, practice, range);

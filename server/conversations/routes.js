@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import { z } from 'zod';
 import { replySchema } from '#schemas/message';
+import * as answers from '#server/http/answers';
 import { idParams, pageQuery, readPage } from '#server/http/paging';
 import { found } from '#server/http/refusal';
 import { windowOpenUntil } from '#server/outbox/window';
@@ -14,6 +15,37 @@ const NEEDS_ATTENTION = sql`(c.handoff_reason is not null or c.flagged)`;
 
 const listQuery = pageQuery.extend({ filter: z.enum(['all', 'attention']).optional() });
 const messageParams = idParams.extend({ messageId: z.uuid() });
+
+const SCHEMAS = {
+	list: {
+		summary: 'Conversations, the most recent first',
+		querystring: listQuery,
+		response: { 200: answers.inbox },
+	},
+	read: { summary: 'A conversation', params: idParams, response: { 200: answers.conversation } },
+	resolve: {
+		summary: 'End the handoff and clear the flag',
+		params: idParams,
+		response: { 200: answers.conversation },
+	},
+	messages: {
+		summary: 'The newest messages, oldest first; `next` leads to earlier ones',
+		params: idParams,
+		querystring: pageQuery,
+		response: { 200: answers.listOf(answers.message) },
+	},
+	reply: {
+		summary: 'Write to the patient',
+		params: idParams,
+		body: replySchema,
+		response: { 200: answers.message },
+	},
+	retry: {
+		summary: 'Send a failed message again',
+		params: messageParams,
+		response: { 200: answers.message },
+	},
+};
 
 const ownConversations = (db, professionalId) =>
 	db.selectFrom('conversations as c').where('c.professionalId', '=', professionalId);
@@ -65,7 +97,7 @@ export async function conversationRoutes(app, { core }) {
 			found(await selectMessages(db, thread.id).where('m.id', '=', id).executeTakeFirst()),
 		);
 
-	app.get('/conversations', { schema: { querystring: listQuery } }, async (request) => {
+	app.get('/conversations', { schema: SCHEMAS.list }, async (request) => {
 		const { filter, ...page } = request.query;
 		const all = selectConversations(db, request.professionalId);
 		const { rows, next } = await readPage(
@@ -84,40 +116,32 @@ export async function conversationRoutes(app, { core }) {
 		return { items: rows.map((row) => present(row, clock.now())), next, ...counted };
 	});
 
-	app.get('/conversations/:id', { schema: { params: idParams } }, async (request) =>
+	app.get('/conversations/:id', { schema: SCHEMAS.read }, async (request) =>
 		present(await findConversation(request), clock.now()),
 	);
 
-	app.post('/conversations/:id/resolve', { schema: { params: idParams } }, async (request) => {
+	app.post('/conversations/:id/resolve', { schema: SCHEMAS.resolve }, async (request) => {
 		const thread = await findThread(request);
 		await core.transact((tx) => resolveConversation(tx, thread));
 		return present(await findConversation(request), clock.now());
 	});
 
-	app.get(
-		'/conversations/:id/messages',
-		{ schema: { params: idParams, querystring: pageQuery } },
-		async (request) => {
-			const { id } = await findConversation(request);
-			const page = { ...request.query, by: { seq: 'm.seq' }, direction: 'desc' };
-			const { rows, next } = await readPage(core, selectMessages(db, id), page);
-			return { items: rows.reverse().map(presentMessage), next };
-		},
-	);
+	app.get('/conversations/:id/messages', { schema: SCHEMAS.messages }, async (request) => {
+		const { id } = await findConversation(request);
+		const page = { ...request.query, by: { seq: 'm.seq' }, direction: 'desc' };
+		const { rows, next } = await readPage(core, selectMessages(db, id), page);
+		return { items: rows.reverse().map(presentMessage), next };
+	});
 
-	app.post(
-		'/conversations/:id/messages',
-		{ schema: { params: idParams, body: replySchema } },
-		async (request) => {
-			const thread = await findThread(request);
-			const id = await core.transact((tx) => sendProfessionalReply(tx, thread, request.body));
-			return findMessage(thread, id);
-		},
-	);
+	app.post('/conversations/:id/messages', { schema: SCHEMAS.reply }, async (request) => {
+		const thread = await findThread(request);
+		const id = await core.transact((tx) => sendProfessionalReply(tx, thread, request.body));
+		return findMessage(thread, id);
+	});
 
 	app.post(
 		'/conversations/:id/messages/:messageId/retry',
-		{ schema: { params: messageParams } },
+		{ schema: SCHEMAS.retry },
 		async (request) => {
 			const thread = await findThread(request);
 			const message = await findMessage(thread, request.params.messageId);

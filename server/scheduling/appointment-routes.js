@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { bookingSchema, moveSchema, outcomeSchema } from '#schemas/appointment';
 import { loadPractice } from '#server/accounts/practice';
+import * as answers from '#server/http/answers';
 import { inOrder, instantQuery } from '#server/http/instants';
 import { idParams, pageQuery, readPage } from '#server/http/paging';
 import { findRecipient } from '#server/conversations/recipient';
@@ -12,6 +13,41 @@ const listQuery = pageQuery
 	.extend({ from: instantQuery, to: instantQuery, patientId: z.uuid() })
 	.partial({ from: true, to: true, patientId: true })
 	.refine(...inOrder);
+
+const SCHEMAS = {
+	list: {
+		summary: 'Appointments, cancelled ones included',
+		querystring: listQuery,
+		response: { 200: answers.listOf(answers.appointment) },
+	},
+	read: {
+		summary: 'An appointment with its reminders',
+		params: idParams,
+		response: { 200: answers.appointmentDetail },
+	},
+	book: {
+		summary: 'Book for a patient',
+		body: bookingSchema,
+		response: { 200: answers.changedAppointment },
+	},
+	move: {
+		summary: 'Move an appointment',
+		params: idParams,
+		body: moveSchema,
+		response: { 200: answers.changedAppointment },
+	},
+	cancel: {
+		summary: 'Cancel an appointment',
+		params: idParams,
+		response: { 200: answers.changedAppointment },
+	},
+	outcome: {
+		summary: 'Mark whether the patient came',
+		params: idParams,
+		body: outcomeSchema,
+		response: { 200: answers.changedAppointment },
+	},
+};
 
 export async function appointmentRoutes(app, { core }) {
 	const { db } = core;
@@ -29,7 +65,7 @@ export async function appointmentRoutes(app, { core }) {
 		return { ...(await detail(practice, id)), notice };
 	};
 
-	app.get('/appointments', { schema: { querystring: listQuery } }, async (request) => {
+	app.get('/appointments', { schema: SCHEMAS.list }, async (request) => {
 		const { from, to, patientId, ...page } = request.query;
 		const practice = await loadPractice(db, request.professionalId);
 		const query = selectAppointments(db, practice.id)
@@ -44,19 +80,19 @@ export async function appointmentRoutes(app, { core }) {
 		return { items: rows.map((row) => presentAppointment(practice, row)), next };
 	});
 
-	app.get('/appointments/:id', { schema: { params: idParams } }, async (request) =>
+	app.get('/appointments/:id', { schema: SCHEMAS.read }, async (request) =>
 		detail(await loadPractice(db, request.professionalId), request.params.id),
 	);
 
 	app.post(
 		'/appointments',
-		{ schema: { body: bookingSchema } },
+		{ schema: SCHEMAS.book },
 		answerWithDetail((practice, { body }) => changes.bookForPatient(core, practice, body)),
 	);
 
 	app.post(
 		'/appointments/:id/move',
-		{ schema: { params: idParams, body: moveSchema } },
+		{ schema: SCHEMAS.move },
 		answerWithDetail((practice, { params, body }) =>
 			changes.moveForPatient(core, practice, params.id, body),
 		),
@@ -64,13 +100,13 @@ export async function appointmentRoutes(app, { core }) {
 
 	app.post(
 		'/appointments/:id/cancel',
-		{ schema: { params: idParams } },
+		{ schema: SCHEMAS.cancel },
 		answerWithDetail((practice, { params }) => changes.cancelForPatient(core, practice, params.id)),
 	);
 
 	app.post(
 		'/appointments/:id/outcome',
-		{ schema: { params: idParams, body: outcomeSchema } },
+		{ schema: SCHEMAS.outcome },
 		answerWithDetail((practice, { params, body }) =>
 			changes.markOutcome(core, practice, params.id, body.status),
 		),

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { AVAILABILITY_LIMITS, availabilitySchema } from '#schemas/availability';
 import { loadPractice } from '#server/accounts/practice';
 import { DAY, MINUTE } from '#server/clock';
+import * as answers from '#server/http/answers';
 import { findFreeSlots } from './busy-time.js';
 import { chooseOffer } from './offer.js';
 import { conflict, findAppointment } from './professional-changes.js';
@@ -11,6 +12,28 @@ const slotsQuery = z.object({
 	date: z.iso.date('Escribe la fecha como AAAA-MM-DD.').regex(/^2[01]/, 'El año no es válido.'),
 	appointmentId: z.uuid().optional(),
 });
+
+const SCHEMAS = {
+	read: {
+		summary: 'The weekly hours and the booking rules',
+		response: { 200: answers.availability },
+	},
+	save: {
+		summary: 'Save the weekly hours and the booking rules',
+		body: availabilitySchema,
+		response: { 200: answers.availability },
+	},
+	preview: {
+		summary: 'The slots that a patient would be offered with these hours, saving nothing',
+		body: availabilitySchema,
+		response: { 200: answers.listOf(answers.slot) },
+	},
+	slots: {
+		summary: "A day's free slots, for a booking or for moving `appointmentId`",
+		querystring: slotsQuery,
+		response: { 200: answers.listOf(answers.slot) },
+	},
+};
 
 const availabilityOf = (practice) => ({
 	windows: practice.windows ?? [],
@@ -32,13 +55,12 @@ const presentSlots = ({ timezone, slotMinutes }, slots) => ({
 
 export async function availabilityRoutes(app, { core }) {
 	const { db } = core;
-	const withBody = { schema: { body: availabilitySchema } };
 
-	app.get('/availability', async ({ professionalId }) =>
+	app.get('/availability', { schema: SCHEMAS.read }, async ({ professionalId }) =>
 		availabilityOf(await loadPractice(db, professionalId)),
 	);
 
-	app.put('/availability', withBody, async ({ professionalId, body }) => {
+	app.put('/availability', { schema: SCHEMAS.save }, async ({ professionalId, body }) => {
 		const values = { ...body, windows: JSON.stringify(body.windows) };
 		const saved = await db
 			.insertInto('availability')
@@ -49,14 +71,18 @@ export async function availabilityRoutes(app, { core }) {
 		return availabilityOf(saved);
 	});
 
-	app.post('/availability/preview', withBody, async ({ professionalId, body }) => {
-		const saved = await loadPractice(db, professionalId);
-		const practice = { ...saved, ...availabilityOf(saved), ...body };
-		const free = await findFreeSlots(core, practice);
-		return presentSlots(practice, chooseOffer(free, { timezone: practice.timezone }).slots);
-	});
+	app.post(
+		'/availability/preview',
+		{ schema: SCHEMAS.preview },
+		async ({ professionalId, body }) => {
+			const saved = await loadPractice(db, professionalId);
+			const practice = { ...saved, ...availabilityOf(saved), ...body };
+			const free = await findFreeSlots(core, practice);
+			return presentSlots(practice, chooseOffer(free, { timezone: practice.timezone }).slots);
+		},
+	);
 
-	app.get('/slots', { schema: { querystring: slotsQuery } }, async ({ professionalId, query }) => {
+	app.get('/slots', { schema: SCHEMAS.slots }, async ({ professionalId, query }) => {
 		const practice = await loadPractice(db, professionalId);
 		const moving =
 			query.appointmentId && (await findAppointment(db, practice, query.appointmentId));
