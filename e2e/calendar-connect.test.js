@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { MINUTE } from '#server/clock';
 import { consent, longEmail, openGoogle } from './support/account.js';
 import { withApp } from './support/app.js';
 import { audit } from './support/audit.js';
 import { button, openTab, see, shown } from './support/browser.js';
+import { eventsOf, eventTimes } from './support/practice-day.js';
 
 const world = withApp();
 
@@ -17,11 +19,7 @@ async function atCalendarStep() {
 test('the step says what is read and written, then shows the account and its week', async () => {
 	const account = longEmail('agenda');
 	for (const time of ['10:00', '12:00']) {
-		const start = world.next(4, time);
-		const [from, to] = [start, start + 3_600_000].map((at) => ({
-			dateTime: new Date(at).toISOString(),
-		}));
-		await world.api.post(`/sandbox/google/${account}/events`, { start: from, end: to });
+		await world.api.post(eventsOf({ account }), eventTimes(world.next(4, time)));
 	}
 	const { page } = await atCalendarStep();
 	await see(page, 'Qué leemos');
@@ -97,7 +95,7 @@ test('acceptance check 11: a revoked calendar shows reconnect in Settings, and a
 test('the Agenda says why the assistant stopped, and leads to reconnecting', async () => {
 	const practice = await world.practice();
 	await world.api.post(`/sandbox/google/${practice.account}/revoke`);
-	await world.advance(6 * 60_000);
+	await world.advance(6 * MINUTE);
 	const page = await world.open(practice);
 	await see(page, 'Tu asistente no está activo');
 	await button(page, 'Reconectar calendario').click();

@@ -13,6 +13,7 @@ import {
 import { withApp } from './support/app.js';
 import { audit } from './support/audit.js';
 import { button, eventually, field, openTab, see, shown } from './support/browser.js';
+import { choice, eventsOf, eventTimes } from './support/practice-day.js';
 
 const world = withApp();
 
@@ -118,11 +119,7 @@ test('each step resumes after a restart or on another phone, and signing out is 
 
 test('the preview comes from the real calendar, and bad ranges are explained in place', async () => {
 	const practice = await world.practice({ availability: false, pro: false });
-	const at = (time) => ({ dateTime: new Date(world.next(1, time)).toISOString() });
-	await world.api.post(`/sandbox/google/${practice.account}/events`, {
-		start: at('10:00'),
-		end: at('11:00'),
-	});
+	await world.api.post(eventsOf(practice), eventTimes(world.next(1, '10:00')));
 	const page = await world.open(practice);
 	await see(page, 'Primer horario libre');
 	await audit(page, 'hours');
@@ -151,7 +148,7 @@ test('the preview comes from the real calendar, and bad ranges are explained in 
 test('hours are copied to other days, and survive a failed save', async () => {
 	const practice = await world.practice({ availability: false });
 	const page = await world.open(practice);
-	await page.getByRole('radio', { name: 'Turno partido' }).click();
+	await choice(page, 'Turno partido').click();
 	await button(page, /^Lunes/).click();
 	await button(page, 'Quitar horario 1 del lunes').click();
 	await button(page, /^Copiar a otros días/).click();

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { DAY } from '#server/clock';
 import { failOnce } from './support/account.js';
 import { withApp } from './support/app.js';
 import { audit } from './support/audit.js';
@@ -67,7 +68,7 @@ test('Restore says when there is nothing, and finds a purchase made on another p
 
 test('once the trial has ended it is not offered again', async () => {
 	const practice = await world.practice({ pro: 'monthly' });
-	await world.advance(15 * 24 * 3_600_000);
+	await world.advance(15 * DAY);
 	const page = await world.open(practice, '/settings/subscription');
 	await see(page, 'Terminó el 20 de enero de 2027');
 	await audit(page, 'subscription');

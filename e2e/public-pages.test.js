@@ -19,8 +19,10 @@ after(() => Promise.all([browser.close(), world.close()]));
 /** Links inside a paragraph are exempt from the size of a target, so the audit leaves them out. */
 async function auditPage(name) {
 	await page.evaluate(() => {
-		for (const link of document.querySelectorAll('p a')) link.ariaHidden = 'true';
-		for (const link of document.querySelectorAll('p a')) link.tabIndex = -1;
+		for (const link of document.querySelectorAll('p a')) {
+			link.ariaHidden = 'true';
+			link.tabIndex = -1;
+		}
 	});
 	await audit(page, `page-${name}`);
 }

@@ -4,6 +4,7 @@ import { failOnce, LONG_NAME, longEmail, pick } from './support/account.js';
 import { withApp } from './support/app.js';
 import { audit } from './support/audit.js';
 import { button, eventually, field, see, shown } from './support/browser.js';
+import { practiceWithVisit } from './support/practice-day.js';
 
 const world = withApp();
 
@@ -102,10 +103,7 @@ test('the notification switch saves at once', async () => {
 });
 
 test('deleting the account warns of its appointments and the store, and needs the typed word', async () => {
-	const practice = await world.practice();
-	const patient = world.patient();
-	await patient.join(practice);
-	await patient.book(practice);
+	const { practice } = await practiceWithVisit(world);
 	const page = await world.open(practice, '/settings');
 	await button(page, 'Eliminar cuenta').click();
 	await see(page, 'Tienes 1 cita futura');

@@ -6,7 +6,7 @@ module.exports = {
 	// With the default, 'media', the web dev server throws "Cannot manually set color scheme".
 	darkMode: 'class',
 	theme: {
-		colors: { ...palette, transparent: 'transparent' },
+		colors: palette,
 		extend: { borderRadius: { lg: '10px' }, maxWidth: { xl: '560px' } },
 	},
 };

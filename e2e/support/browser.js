@@ -46,6 +46,16 @@ export const field = (page, name) => page.getByRole('textbox', { name, exact: tr
 
 export const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
+/** Drags a finger sideways. Playwright's own touchscreen can only tap. */
+export async function swipe(page, { y, fromX, toX }) {
+	const devtools = await page.context().newCDPSession(page);
+	const touch = (type, ...xs) =>
+		devtools.send('Input.dispatchTouchEvent', { type, touchPoints: xs.map((x) => ({ x, y })) });
+	await touch('touchStart', fromX);
+	for (const share of [0.25, 0.5, 0.75, 1]) await touch('touchMove', fromX + share * (toX - fromX));
+	await touch('touchEnd');
+}
+
 /** Retries `check` until it stops throwing: for state on the server that no screen announces. */
 export async function eventually(check) {
 	const deadline = Date.now() + PATIENCE_MS;

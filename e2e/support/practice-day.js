@@ -19,6 +19,8 @@ export async function practiceWithVisit(world, name) {
 	return { practice, patient, appointment };
 }
 
+export const eventsOf = ({ account }) => `/sandbox/google/${account}/events`;
+
 /** The times of a Google event. */
 export const eventTimes = (start, length = HOUR) => ({
 	start: { dateTime: new Date(start).toISOString() },

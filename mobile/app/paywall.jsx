@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { Paywall } from '@/components/paywall/Paywall';
-import { goBack } from '@/components/ui/Screen';
+import { goBack } from '@/lib/goBack';
 
 export default function PaywallRoute() {
-	return <Paywall onDecline={() => goBack()} onActive={() => router.dismissTo('/')} />;
+	return <Paywall onDecline={() => goBack('/')} onActive={() => router.dismissTo('/')} />;
 }

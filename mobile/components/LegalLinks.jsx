@@ -1,18 +1,6 @@
-import { Pressable, View } from 'react-native';
-import { openPage, PRIVACY_URL, TERMS_URL } from '@/lib/openPage';
-import { Text } from './ui/Text';
-
-export function PageLink({ label, url }) {
-	return (
-		<Pressable
-			role="link"
-			onPress={() => openPage(url)}
-			className="min-h-11 justify-center self-start active:opacity-60"
-		>
-			<Text className="text-sm text-accent">{label}</Text>
-		</Pressable>
-	);
-}
+import { View } from 'react-native';
+import { PRIVACY_URL, TERMS_URL } from '@/lib/openPage';
+import { PageLink } from './ui/PageLink';
 
 export function LegalLinks() {
 	return (

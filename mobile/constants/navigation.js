@@ -15,5 +15,3 @@ export const NAVIGATION_THEME = {
 
 /** Each screen draws its own header, with the offline banner under it. */
 export const NO_HEADER = { headerShown: false };
-
-export const ONBOARDING_STEPS = 3;

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { fetchAppointments, fetchBusyTimes } from '@/api/appointments';
 import { daysAfter, midnightOf, mondayOf } from '@/lib/days';
-import { KEPT_FOR_MS } from '@/lib/offlineCache';
+import { KEPT_FOR_MS } from '@/sync/offlineCache';
 import { useMe } from './useMe';
 
 function useWeekQuery(name, day, fetchRange, enabled) {

@@ -1,5 +1,5 @@
 import { fetchConversations } from '@/api/conversations';
-import { KEPT_FOR_MS } from '@/lib/offlineCache';
+import { KEPT_FOR_MS } from '@/sync/offlineCache';
 import { usePagedQuery } from './usePagedQuery';
 
 /** `filter` is 'all' or 'attention'. */

@@ -10,5 +10,7 @@ export function usePagedQuery({ fetchPage, ...options }) {
 		...options,
 	});
 	const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
-	return { ...query, items };
+	const loadMore = () =>
+		query.hasNextPage && !query.isFetching && !query.isError && query.fetchNextPage();
+	return { ...query, items, loadMore };
 }

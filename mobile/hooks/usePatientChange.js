@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { updatePatient } from '@/api/patients';
 import { notifyFailure } from '@/lib/notify';
-import { refresh, refreshAppointments, refreshPatients } from '@/lib/refresh';
+import { refresh, refreshAppointments, refreshPatients } from '@/sync/refresh';
 
 export async function savePatient(id, changes) {
 	await updatePatient(id, changes);
@@ -17,7 +17,7 @@ export function usePatientChange(id) {
 	const change = useMutation({
 		scope: { id },
 		mutationFn: (changes) => savePatient(id, changes),
-		onError: (error, changes) => notifyFailure(error, () => change.mutate(changes)),
+		onError: (error, changes) => notifyFailure(error.message, () => change.mutate(changes)),
 	});
 	return change;
 }

@@ -1,5 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { registerDevice } from '@/api/account';
+import { notifyFailure } from '@/lib/notify';
 import { askPushPermission, readPushPermission, readPushToken } from '@/lib/push';
 import { useSession } from '@/stores/session';
 
@@ -26,7 +27,9 @@ export function usePush() {
 	});
 	const asking = useMutation({
 		mutationFn: askPushPermission,
+		onError: () => notifyFailure('No se pudo pedir el permiso para avisarte.'),
 		onSettled: () => permission.refetch(),
 	});
-	return { permission: permission.data, registration, ask: () => asking.mutateAsync() };
+	const ask = (onAnswered) => asking.mutate(undefined, { onSuccess: onAnswered });
+	return { permission: permission.data, registration, ask };
 }

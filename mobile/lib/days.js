@@ -1,25 +1,33 @@
-// A day is a date of the practice's calendar, "2027-01-11". Its arithmetic is done in UTC, where no
-// day is short or long, so the phone's own zone never matters.
+// A day is a date of the practice's calendar, "2027-01-11". date-fns reads and writes it in the same
+// zone, the phone's, so which zone that is never matters.
 import { fromZonedTime } from 'date-fns-tz';
-import { millisecondsInDay } from 'date-fns/constants';
+import { addDays } from 'date-fns/addDays';
+import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
+import { es } from 'date-fns/locale/es';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { clockTime, formatInstant } from './dates';
 
-export const dayOf = (instant, timezone) => formatInstant(instant, timezone, 'yyyy-MM-dd');
+const DAY = 'yyyy-MM-dd';
 
-export const daysAfter = (day, count) =>
-	new Date(Date.parse(day) + count * millisecondsInDay).toISOString().slice(0, 10);
+export const dayOf = (instant, timezone) => formatInstant(instant, timezone, DAY);
 
-export const mondayOf = (day) => daysAfter(day, -((new Date(day).getUTCDay() + 6) % 7));
+export const daysAfter = (day, count) => format(addDays(parseISO(day), count), DAY);
+
+export const mondayOf = (day) => format(startOfISOWeek(parseISO(day)), DAY);
 
 export const weekOf = (day) => [0, 1, 2, 3, 4, 5, 6].map((step) => daysAfter(mondayOf(day), step));
 
 export const midnightOf = (day, timezone) => fromZonedTime(`${day}T00:00:00`, timezone);
 
-export const formatDay = (day, pattern) => formatInstant(`${day}T12:00:00Z`, 'UTC', pattern);
+export const formatDay = (day, pattern) => format(parseISO(day), pattern, { locale: es });
+
+export const inSameYear = (day, other) => isSameYear(parseISO(day), parseISO(other));
 
 /** "lunes 11 de enero", with its year when that is not today's. */
 export function dayName(day, today = day) {
-	const year = day.slice(0, 4) === today.slice(0, 4) ? '' : " 'de' yyyy";
+	const year = inSameYear(day, today) ? '' : " 'de' yyyy";
 	return formatDay(day, `EEEE d 'de' MMMM${year}`);
 }
 

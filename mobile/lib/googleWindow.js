@@ -16,7 +16,7 @@ const CAUSES = {
 	refused: 'Google no aceptó la solicitud.',
 };
 
-const failure = (code) => Object.assign(new Error(CAUSES[code]), { code, transient: true });
+const failure = (code) => Object.assign(new Error(CAUSES[code]), { code });
 
 /** Android may report the window as dismissed just before it delivers the link that closed it. */
 async function promptOnAndroid(request, url) {

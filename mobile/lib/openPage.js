@@ -7,4 +7,4 @@ export const TERMS_URL = `${SERVER_URL}/terminos`;
 
 /** Shows a web page over the app, so that a half-filled form is still there afterwards. */
 export const openPage = (url) =>
-	openBrowserAsync(url).catch(() => notifyFailure(new Error('No se pudo abrir la página.')));
+	openBrowserAsync(url).catch(() => notifyFailure('No se pudo abrir la página.'));

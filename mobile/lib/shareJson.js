@@ -1,6 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import * as Sharing from 'expo-sharing';
-import { onSignOut } from '@/stores/session';
 
 const sharedFiles = () => new Directory(Paths.cache, 'exports');
 
@@ -8,8 +7,6 @@ export function discardSharedFiles() {
 	const folder = sharedFiles();
 	if (folder.exists) folder.delete();
 }
-
-onSignOut(discardSharedFiles);
 
 /** The file outlasts the share sheet, because on Android the chosen app reads it afterwards. */
 export async function shareJson(fileName, data) {

@@ -7,7 +7,7 @@ const invitationText = ({ displayName, link }) =>
 
 async function copy(text, confirmation) {
 	if (await Clipboard.setStringAsync(text)) notify(confirmation);
-	else notifyFailure(new Error('No se pudo copiar. Selecciona el link y cópialo a mano.'));
+	else notifyFailure('No se pudo copiar. Selecciona el link y cópialo a mano.');
 }
 
 export const copyLink = (me) => copy(me.link, 'Link copiado');
@@ -15,5 +15,5 @@ export const copyLink = (me) => copy(me.link, 'Link copiado');
 export async function shareLink(me) {
 	const message = invitationText(me);
 	if (Platform.OS === 'web') await copy(message, 'Mensaje copiado. Pégalo en WhatsApp.');
-	else await Share.share({ message });
+	else await Share.share({ message }).catch(() => notifyFailure('No se pudo compartir el link.'));
 }

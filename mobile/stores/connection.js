@@ -10,3 +10,6 @@ export function setOnline(online) {
 
 /** False while the server cannot be reached: the banner shows and writes are disabled. */
 export const useOnline = () => useConnection((state) => state.online);
+
+/** Whether a control must be disabled now. `writes` says that it changes something on the server. */
+export const useBlockedOffline = (writes) => !useOnline() && Boolean(writes);

@@ -1,11 +1,10 @@
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
-import { onSignOut } from './session';
 
 // Unsent replies by conversation. They outlast the screen, in memory only.
 const useDrafts = create(() => ({}));
 
-onSignOut(() => useDrafts.setState({}, true));
+export const discardAllDrafts = () => useDrafts.setState({}, true);
 
 /** The `clientId` stays with its text, so that sending it again after a timeout delivers it once. */
 export const saveDraft = (conversationId, text) =>

@@ -1,7 +1,9 @@
 import { create } from 'zustand';
 import { accountStorage } from '@/lib/accountStorage';
 import { queryClient } from '@/lib/queryClient';
+import { discardSharedFiles } from '@/lib/shareJson';
 import { forgetToken, readToken, saveToken } from '@/lib/tokenStorage';
+import { discardAllDrafts } from './drafts';
 
 const BLANK = {
 	token: null,
@@ -29,11 +31,7 @@ export async function beginSession(token) {
 export async function endSession({ expired = false } = {}) {
 	useSession.setState({ ...BLANK, status: 'signedOut', returning: true, expired });
 	queryClient.clear();
+	discardAllDrafts();
 	await Promise.all([forgetToken(), accountStorage.clear()]);
+	discardSharedFiles();
 }
-
-/** For whatever else holds an account's data on this phone. */
-export const onSignOut = (forget) =>
-	useSession.subscribe(
-		({ status }, before) => status === 'signedOut' && before.status !== status && forget(),
-	);

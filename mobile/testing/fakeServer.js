@@ -7,6 +7,9 @@ export const refusal = (status, error) =>
 export const noNetwork = () => new AxiosError('Network Error', 'ERR_NETWORK');
 export const timeout = () => new AxiosError('timeout', 'ETIMEDOUT');
 
+/** An answer that always fails with one of the above. */
+export const failing = (error) => () => Promise.reject(error);
+
 /**
  * Answers the app's calls from `answers`, keyed like 'GET /me'. An answer is a body, or a function of
  * `{body, params}`. Any other GET is an empty list. `sent(key)` lists the bodies that a call was given.

@@ -4,9 +4,10 @@ import { useWeekAppointments, useWeekBusyTimes } from '@/hooks/useAgenda';
 import { useNow } from '@/hooks/useNow';
 import { agendaRows } from '@/lib/agendaRows';
 import { dayOf, weekOf } from '@/lib/days';
-import { refresh } from '@/lib/refresh';
-import { Arrival } from '../arrival/Arrival';
+import { refresh } from '@/sync/refresh';
 import { RefreshButton } from '../RefreshButton';
+import { AssistantStatus } from '../status/AssistantStatus';
+import { NotificationRequest } from '../status/NotificationRequest';
 import { Button } from '../ui/Button';
 import { ChoiceGroup } from '../ui/ChoiceGroup';
 import { Notice } from '../ui/Notice';
@@ -31,7 +32,8 @@ function countByDay(appointments = [], timezone) {
 function AboveTheList({ busyError }) {
 	return (
 		<View className="gap-3">
-			<Arrival />
+			<AssistantStatus />
+			<NotificationRequest />
 			{busyError && busyError.code !== 'offline' && (
 				<Notice tone="warning" message="No pudimos leer los demás eventos de tu calendario." />
 			)}
@@ -56,6 +58,13 @@ export function Agenda() {
 		return agendaRows({ days, appointments, busyTimes: busyTimes ?? [], timezone });
 	}, [appointments, busyTimes, day, view, timezone]);
 
+	const chooseDay = (next) => setChosenDay(next === today ? null : next);
+
+	function openDay(next) {
+		chooseDay(next);
+		setView('day');
+	}
+
 	return (
 		<Screen
 			title="Agenda"
@@ -71,8 +80,8 @@ export function Agenda() {
 				today={today}
 				counts={counts}
 				wholeWeek={view === 'week'}
-				onChange={(next) => setChosenDay(next === today ? null : next)}
-				onDayPress={() => setView('day')}
+				onChange={chooseDay}
+				onDayPress={openDay}
 			>
 				<ChoiceGroup
 					label="Vista"

@@ -5,7 +5,7 @@ import { capitalized } from '@/lib/words';
 import { ShareLinkButton } from '../ShareLinkButton';
 import { EmptyState } from '../ui/EmptyState';
 import { Text } from '../ui/Text';
-import { VisitCard } from './VisitCard';
+import { AppointmentCard } from './AppointmentCard';
 
 const DayHeading = ({ row: { id: day }, today }) => (
 	<Text role="heading" aria-level={2} variant="label" className="pt-1">
@@ -20,8 +20,8 @@ const BusyTime = ({ row }) => (
 	</View>
 );
 
-const Visit = ({ row: { appointment }, timezone }) => (
-	<VisitCard appointment={appointment} title={appointment.patientName} timezone={timezone} />
+const Appointment = ({ row: { appointment }, timezone }) => (
+	<AppointmentCard appointment={appointment} title={appointment.patientName} timezone={timezone} />
 );
 
 const NoAppointments = () => (
@@ -34,7 +34,7 @@ const NoAppointments = () => (
 	</EmptyState>
 );
 
-const KINDS = { day: DayHeading, busy: BusyTime, appointment: Visit, empty: NoAppointments };
+const KINDS = { day: DayHeading, busy: BusyTime, appointment: Appointment, empty: NoAppointments };
 
 /** Draws one of `agendaRows`. */
 export const AgendaRow = memo(function AgendaRow(props) {

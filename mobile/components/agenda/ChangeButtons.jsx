@@ -6,7 +6,7 @@ import { dayAndTime, dayOf } from '@/lib/days';
 import { Button } from '../ui/Button';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { Text } from '../ui/Text';
-import { TimeSheet } from './TimeSheet';
+import { TimePickerSheet } from './TimePickerSheet';
 
 /** Move and Cancel, for an appointment that is still ahead. */
 export function ChangeButtons({ appointment: { id, patientName, start }, timezone }) {
@@ -35,7 +35,7 @@ export function ChangeButtons({ appointment: { id, patientName, start }, timezon
 				onPress={askToCancel}
 			/>
 			{open === 'move' && (
-				<TimeSheet
+				<TimePickerSheet
 					title="Mover cita"
 					firstDay={dayOf(start, timezone)}
 					appointmentId={id}
@@ -44,7 +44,7 @@ export function ChangeButtons({ appointment: { id, patientName, start }, timezon
 					onClose={close}
 				>
 					<Text className="text-muted">{`${patientName} tiene cita el ${when}.`}</Text>
-				</TimeSheet>
+				</TimePickerSheet>
 			)}
 			<ConfirmDialog
 				open={open === 'cancel'}

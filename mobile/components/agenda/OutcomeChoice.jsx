@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { recordOutcome } from '@/api/appointments';
-import { refreshAppointments } from '@/lib/refresh';
+import { refreshAppointments } from '@/sync/refresh';
 import { ChoiceGroup } from '../ui/ChoiceGroup';
 import { FailureNotice } from '../ui/Notice';
 import { Text } from '../ui/Text';

@@ -1,15 +1,16 @@
 import { router } from 'expo-router';
-import { View } from 'react-native';
+import { Image, View } from 'react-native';
 import { useSession } from '@/stores/session';
 import { LegalLinks } from '../LegalLinks';
-import { Logo } from '../Logo';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Heading } from '../ui/Heading';
 import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
 
-/** The centred card of both doors. `other` leads to the other one, taking the typed address along. */
+const LOGO = { width: 56, height: 56, borderRadius: 13, alignSelf: 'center' };
+
+/** The card of Sign up and Sign in. `other` leads to the other one, with the typed address. */
 export function AuthFrame({ title, lead, form, other, children }) {
 	function goToOther() {
 		useSession.setState({ typedEmail: form.getValues('email') });
@@ -18,7 +19,7 @@ export function AuthFrame({ title, lead, form, other, children }) {
 
 	return (
 		<Screen className="justify-center gap-3">
-			<Logo size={56} />
+			<Image aria-hidden source={require('@/assets/logo.png')} style={LOGO} />
 			<Heading title={title} lead={lead} centered />
 			<Card className="mt-1">{children}</Card>
 			<View>

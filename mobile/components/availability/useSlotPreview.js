@@ -1,11 +1,11 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { availabilitySchema } from '#schemas/availability';
 import { previewSlots } from '@/api/availability';
-import { useSettled } from '@/hooks/useSettled';
+import { useDebounced } from '@/hooks/useDebounced';
 
 /** The slots that a patient would be offered with these unsaved hours, from the server's own engine. */
 export function useSlotPreview(availability) {
-	const settled = useSettled(availability);
+	const settled = useDebounced(availability);
 	const usable = availabilitySchema.safeParse(settled).success;
 	const { data, error, isFetching, refetch } = useQuery({
 		queryKey: ['slot-preview', settled],

@@ -6,8 +6,8 @@ import { classes } from '@/lib/classes';
 import { clockTime } from '@/lib/dates';
 import { dayName, nearDayName } from '@/lib/days';
 import { notifyFailure } from '@/lib/notify';
-import { refreshConversation } from '@/lib/refresh';
 import { capitalized } from '@/lib/words';
+import { refreshConversation } from '@/sync/refresh';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { boldParts } from './boldParts';
@@ -36,7 +36,7 @@ function deliveryWord({ sender, deliveryStatus, held }) {
 function ResendButton({ message }) {
 	const { mutate, isPending } = useMutation({
 		mutationFn: () => resendMessage(message),
-		onError: (error) => notifyFailure(error),
+		onError: (error) => notifyFailure(error.message),
 		onSettled: () => refreshConversation(message.conversationId),
 	});
 	return (

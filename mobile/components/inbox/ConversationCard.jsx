@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { clockTime } from '@/lib/dates';
-import { dayOf, formatDay, nearDayName } from '@/lib/days';
+import { dayOf, formatDay, inSameYear, nearDayName } from '@/lib/days';
 import { patientLabel } from '@/lib/patientLabels';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
@@ -13,8 +13,7 @@ import { SENDERS } from './senders';
 function whenLabel(instant, today, timezone) {
 	const day = dayOf(instant, timezone);
 	if (day === today) return clockTime(instant, timezone);
-	const thisYear = day.slice(0, 4) === today.slice(0, 4);
-	return nearDayName(day, today) ?? formatDay(day, thisYear ? 'd MMM' : 'd MMM yyyy');
+	return nearDayName(day, today) ?? formatDay(day, inSameYear(day, today) ? 'd MMM' : 'd MMM yyyy');
 }
 
 function preview({ sender, text }) {

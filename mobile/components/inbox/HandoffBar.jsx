@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { resolveConversation } from '@/api/conversations';
 import { usePatientChange } from '@/hooks/usePatientChange';
 import { notifyFailure } from '@/lib/notify';
-import { refreshConversation } from '@/lib/refresh';
+import { refreshConversation } from '@/sync/refresh';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { ConversationChips } from './ConversationChips';
@@ -23,7 +23,7 @@ export function HandoffBar({ conversation }) {
 	const resolving = useMutation({
 		mutationFn: () => resolveConversation(id),
 		onSuccess: () => refreshConversation(id),
-		onError: (error) => notifyFailure(error, () => resolving.mutate()),
+		onError: (error) => notifyFailure(error.message, () => resolving.mutate()),
 	});
 	return (
 		<View className="gap-2 border-b border-raised px-4 pb-3 pt-1">

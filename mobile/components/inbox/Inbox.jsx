@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useInbox } from '@/hooks/useInbox';
 import { useNow } from '@/hooks/useNow';
-import { refresh } from '@/lib/refresh';
+import { refresh } from '@/sync/refresh';
 import { RefreshButton } from '../RefreshButton';
 import { ShareLinkButton } from '../ShareLinkButton';
 import { ChoiceGroup } from '../ui/ChoiceGroup';

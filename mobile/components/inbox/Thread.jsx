@@ -5,7 +5,7 @@ import { fetchMessages } from '@/api/conversations';
 import { useNow } from '@/hooks/useNow';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { dayOf } from '@/lib/days';
-import { ListEnd, loadMore } from '../ui/PagedList';
+import { ListEnd } from '../ui/ListEnd';
 import { QueryState } from '../ui/QueryState';
 import { ScrollBody } from '../ui/ScrollBody';
 import { Bubble } from './Bubble';
@@ -50,7 +50,7 @@ export function Thread({ conversation }) {
 			listProps={{
 				'aria-label': 'Mensajes de la conversación',
 				tabIndex: 0,
-				onEndReached: () => loadMore(query),
+				onEndReached: query.loadMore,
 				onEndReachedThreshold: 1,
 				ListFooterComponent: (
 					<View className="px-4 pt-2">

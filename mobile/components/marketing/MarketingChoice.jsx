@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { marketingWording } from '#schemas/marketing';
 import { PRIVACY_URL } from '@/lib/openPage';
-import { PageLink } from '../LegalLinks';
 import { CheckMark } from '../ui/CheckMark';
+import { PageLink } from '../ui/PageLink';
 import { SwitchRow } from '../ui/SwitchRow';
 
 /**

@@ -1,7 +1,7 @@
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { BackHandler, Platform, View } from 'react-native';
-import { ONBOARDING_STEPS } from '@/constants/navigation';
+import { ONBOARDING_STEPS } from '@/constants/onboarding';
 import { useSignOut } from '@/hooks/useSignOut';
 import { classes } from '@/lib/classes';
 import { Heading } from '../ui/Heading';

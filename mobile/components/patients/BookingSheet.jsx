@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { MODE_LABELS } from '#schemas/appointment';
 import { bookAppointment } from '@/api/appointments';
 import { useMe } from '@/hooks/useMe';
-import { TimeSheet } from '../agenda/TimeSheet';
+import { TimePickerSheet } from '../agenda/TimePickerSheet';
 import { ChoiceGroup } from '../ui/ChoiceGroup';
 import { Text } from '../ui/Text';
 
@@ -10,7 +10,7 @@ export function BookingSheet({ patient, onClose }) {
 	const { modes } = useMe();
 	const [mode, setMode] = useState(modes[0]);
 	return (
-		<TimeSheet
+		<TimePickerSheet
 			title="Nueva cita"
 			confirmLabel="Agendar"
 			save={(time) => bookAppointment({ ...time, patientId: patient.id, mode })}
@@ -21,6 +21,6 @@ export function BookingSheet({ patient, onClose }) {
 			{modes.length > 1 && (
 				<ChoiceGroup label="Modalidad" options={MODE_LABELS} value={mode} onChange={setMode} />
 			)}
-		</TimeSheet>
+		</TimePickerSheet>
 	);
 }

@@ -21,7 +21,7 @@ export function DataRightsMenu({ patient }) {
 	const close = () => setOpen(null);
 	const exporting = useMutation({
 		mutationFn: () => exportPatient(patient.id),
-		onError: (error) => notifyFailure(error, () => exporting.mutate()),
+		onError: (error) => notifyFailure(error.message, () => exporting.mutate()),
 	});
 	const actions = [
 		{ title: 'Exportar datos', icon: 'share-outline', onPress: () => exporting.mutate() },

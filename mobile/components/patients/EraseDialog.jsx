@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { erasePatient } from '@/api/patients';
-import { forgetPatient } from '@/lib/forgetPatient';
 import { notify } from '@/lib/notify';
 import { patientLabel } from '@/lib/patientLabels';
 import { counted } from '@/lib/words';
+import { forgetPatient } from '@/sync/forgetPatient';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 
 function consequences({ futureAppointments, noContact }) {

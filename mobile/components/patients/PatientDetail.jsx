@@ -4,9 +4,9 @@ import { useNow } from '@/hooks/useNow';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useRecord } from '@/hooks/useRecord';
 import { dayName, dayOf } from '@/lib/days';
-import { refresh } from '@/lib/refresh';
 import { capitalized } from '@/lib/words';
-import { VisitCard } from '../agenda/VisitCard';
+import { refresh } from '@/sync/refresh';
+import { AppointmentCard } from '../agenda/AppointmentCard';
 import { PagedList } from '../ui/PagedList';
 import { QueryState } from '../ui/QueryState';
 import { Screen } from '../ui/Screen';
@@ -42,7 +42,7 @@ export function PatientDetail({ id }) {
 				ListHeaderComponent={<PatientSummary patient={patient} timezone={timezone} />}
 				empty={<Text className="px-4 text-muted">Aún no tiene citas.</Text>}
 				renderItem={({ item }) => (
-					<VisitCard
+					<AppointmentCard
 						appointment={item}
 						title={capitalized(dayName(dayOf(item.start, timezone), today))}
 						timezone={timezone}

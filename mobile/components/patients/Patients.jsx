@@ -4,8 +4,8 @@ import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { NAME_LENGTH } from '#schemas/patient';
 import { fetchPatients } from '@/api/patients';
+import { useDebounced } from '@/hooks/useDebounced';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
-import { useSettled } from '@/hooks/useSettled';
 import { maskedPhone } from '@/lib/patientLabels';
 import { RefreshButton } from '../RefreshButton';
 import { ShareLinkButton } from '../ShareLinkButton';
@@ -57,7 +57,7 @@ const NO_PATIENTS = (
 
 export function Patients() {
 	const [typed, setTyped] = useState('');
-	const search = useSettled(typed.trim());
+	const search = useDebounced(typed.trim());
 	const query = usePagedQuery({
 		queryKey: ['patients', search],
 		fetchPage: (cursor) => fetchPatients({ q: search || undefined, cursor }),

@@ -1,15 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { billing } from '@/api/billing';
 import { useMe } from '@/hooks/useMe';
-import { billing } from '@/lib/billing';
 import { chargeTerms, savingOf } from '@/lib/planTerms';
 import { LegalLinks } from '../LegalLinks';
 import { MarketingSwitch } from '../marketing/MarketingSwitch';
+import { BulletPoint } from '../ui/BulletPoint';
 import { Button } from '../ui/Button';
 import { Heading } from '../ui/Heading';
 import { FailureNotice } from '../ui/Notice';
-import { Point } from '../ui/Point';
 import { QueryState } from '../ui/QueryState';
 import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
@@ -66,7 +66,7 @@ export function Paywall({ onActive, onDecline }) {
 			/>
 			<View className="gap-2">
 				{BENEFITS.map((benefit) => (
-					<Point key={benefit.icon} {...benefit} />
+					<BulletPoint key={benefit.icon} {...benefit} />
 				))}
 			</View>
 			<QueryState query={products}>

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
+import { billing } from '@/api/billing';
 import { reloadMe } from '@/hooks/useMe';
-import { billing } from '@/lib/billing';
 import { notify } from '@/lib/notify';
 
 /** Buying and restoring, which end alike. `attempt` is a product's id, or 'restore'. */

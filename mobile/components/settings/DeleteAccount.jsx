@@ -4,12 +4,12 @@ import { deleteAccount, fetchDeletionImpact } from '@/api/account';
 import { notify } from '@/lib/notify';
 import { counted } from '@/lib/words';
 import { endSession } from '@/stores/session';
+import { BulletPoint } from '../ui/BulletPoint';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Field } from '../ui/Field';
 import { Input } from '../ui/Input';
 import { FailureNotice } from '../ui/Notice';
-import { Point } from '../ui/Point';
 import { QueryState } from '../ui/QueryState';
 import { Screen } from '../ui/Screen';
 import { ManageSubscriptionButton } from './ManageSubscriptionButton';
@@ -20,21 +20,21 @@ const PROMPT = `Escribe ${WORD} para confirmar`;
 function Impact({ patients, futureAppointments }) {
 	return (
 		<Card className="gap-4">
-			<Point
+			<BulletPoint
 				icon="trash-outline"
 				tone="danger"
 				title="No se puede deshacer"
 				text={`Se borran tu perfil, tus conversaciones y ${counted(patients, 'paciente')}. Tu link deja de funcionar y retiramos nuestro acceso a tu Google Calendar.`}
 			/>
 			{futureAppointments > 0 && (
-				<Point
+				<BulletPoint
 					icon="calendar-outline"
 					tone="danger"
 					title={`Tienes ${counted(futureAppointments, 'cita futura', 'citas futuras')}`}
 					text="Sus eventos se quedan en tu Google Calendar, pero tus pacientes no recibirán aviso ni recordatorios. Si quieres avisarles, cancela antes sus citas desde la Agenda."
 				/>
 			)}
-			<Point
+			<BulletPoint
 				icon="card-outline"
 				tone="warning"
 				title="Tu suscripción no se cancela sola"

@@ -9,7 +9,7 @@ const STORE_PAGE = Platform.select({
 });
 
 const openStore = () =>
-	Linking.openURL(STORE_PAGE).catch(() => notifyFailure(new Error('No se pudo abrir la tienda.')));
+	Linking.openURL(STORE_PAGE).catch(() => notifyFailure('No se pudo abrir la tienda.'));
 
 export function ManageSubscriptionButton() {
 	return (

@@ -2,11 +2,15 @@ import * as Linking from 'expo-linking';
 import { View } from 'react-native';
 import { usePush } from '@/hooks/usePush';
 import { useSavedSwitch } from '@/hooks/useSavedSwitch';
+import { notifyFailure } from '@/lib/notify';
 import { FailureNotice, Notice } from '../ui/Notice';
 import { Section } from '../ui/Section';
 import { SwitchRow } from '../ui/SwitchRow';
 
 const STILL_MARKED = 'Mensajes sigue marcando en rojo a quien te necesita.';
+
+const openSystemSettings = () =>
+	Linking.openSettings().catch(() => notifyFailure('No se pudieron abrir los ajustes.'));
 
 /** Why alerts that are switched on would not reach this device. */
 function Obstacle() {
@@ -17,13 +21,13 @@ function Obstacle() {
 		},
 		askable: {
 			message: 'Falta tu permiso para avisarte en este teléfono.',
-			action: { label: 'Permitir avisos', onPress: ask },
+			action: { label: 'Permitir avisos', onPress: () => ask() },
 		},
 		denied: {
 			tone: 'warning',
 			title: 'Tu teléfono bloquea los avisos',
 			message: `Permítelos en los ajustes del sistema. ${STILL_MARKED}`,
-			action: { label: 'Abrir ajustes del sistema', onPress: () => Linking.openSettings() },
+			action: { label: 'Abrir ajustes del sistema', onPress: openSystemSettings },
 		},
 		granted: registration.isError && {
 			tone: 'warning',

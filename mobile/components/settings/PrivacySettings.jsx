@@ -1,8 +1,8 @@
 import { useMe } from '@/hooks/useMe';
 import { openPage, PRIVACY_URL, TERMS_URL } from '@/lib/openPage';
+import { BulletPoint } from '../ui/BulletPoint';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
-import { Point } from '../ui/Point';
 import { Row } from '../ui/Row';
 import { Screen } from '../ui/Screen';
 import { Section } from '../ui/Section';
@@ -36,7 +36,7 @@ export function PrivacySettings() {
 		<Screen title="Privacidad" back="/settings" inTabs>
 			<Card className="gap-4">
 				{SUMMARY.map((point) => (
-					<Point key={point.title} {...point} />
+					<BulletPoint key={point.title} {...point} />
 				))}
 			</Card>
 			<Section title="Textos completos">

@@ -16,7 +16,7 @@ export function SettingRow({ queryKey, read, write, summarize, Sheet, ...row }) 
 		setReading(true);
 		const fresh = await refetch();
 		setReading(false);
-		if (fresh.error) notifyFailure(fresh.error, open);
+		if (fresh.error) notifyFailure(fresh.error.message, open);
 		else setEditing(fresh.data);
 	}
 

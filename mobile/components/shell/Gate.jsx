@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { useEffect } from 'react';
-import { NO_HEADER, ONBOARDING_STEPS } from '@/constants/navigation';
+import { NO_HEADER } from '@/constants/navigation';
+import { ONBOARDING_STEPS } from '@/constants/onboarding';
 import { useMeQuery } from '@/hooks/useMe';
 import { restoreSession, useSession } from '@/stores/session';
 import { Launch } from './Launch';

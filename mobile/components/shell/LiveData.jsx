@@ -3,9 +3,9 @@ import { useWeekAppointments } from '@/hooks/useAgenda';
 import { useInbox } from '@/hooks/useInbox';
 import { useNow } from '@/hooks/useNow';
 import { daysAfter } from '@/lib/days';
-import { followServer } from '@/lib/realtime';
 import { useOnline } from '@/stores/connection';
 import { useSession } from '@/stores/session';
+import { followServer } from '@/sync/realtime';
 
 /** Follows the server, and keeps two weeks and the Inbox ready for offline use on whatever screen. */
 export function LiveData() {

@@ -3,8 +3,8 @@ import { ThemeProvider } from 'expo-router';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { NAVIGATION_THEME } from '@/constants/navigation';
-import { offlineCache } from '@/lib/offlineCache';
 import { queryClient } from '@/lib/queryClient';
+import { offlineCache } from '@/sync/offlineCache';
 
 export function Providers({ children }) {
 	return (

@@ -1,6 +1,6 @@
 import { Pressable } from 'react-native';
 import { classes } from '@/lib/classes';
-import { useOnline } from '@/stores/connection';
+import { useBlockedOffline } from '@/stores/connection';
 import { Icon } from './Icon';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
@@ -24,9 +24,8 @@ export function Button({
 	className,
 	...props
 }) {
-	const online = useOnline();
 	const { box, text, tone } = VARIANTS[variant];
-	const unavailable = Boolean(disabled || (writes && !online));
+	const unavailable = useBlockedOffline(writes) || Boolean(disabled);
 	return (
 		<Pressable
 			role="button"

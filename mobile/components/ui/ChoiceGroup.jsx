@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 import { classes } from '@/lib/classes';
-import { useOnline } from '@/stores/connection';
+import { useBlockedOffline } from '@/stores/connection';
 import { Choice } from './Choice';
 
 /** One of a few `options`, given as `{value: label}`, side by side. `writes` disables it offline. */
 export function ChoiceGroup({ label, options, value, onChange, writes, className }) {
-	const disabled = !useOnline() && Boolean(writes);
+	const disabled = useBlockedOffline(writes);
 	return (
 		<View
 			role="radiogroup"

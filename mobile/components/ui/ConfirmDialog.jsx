@@ -16,19 +16,21 @@ export function ConfirmDialog({
 	cancelLabel = 'Volver',
 	onConfirm,
 	onClose,
+	onDismiss,
 	loading,
 	error,
 	writes = true,
 }) {
-	if (!open) return null;
 	return (
 		<Modal
 			transparent
 			statusBarTranslucent
 			navigationBarTranslucent
+			visible={open}
 			animationType="fade"
 			aria-label={title}
-			onRequestClose={onClose}
+			onRequestClose={() => loading || onClose()}
+			onDismiss={onDismiss}
 		>
 			<AlertDialog.Root open style={{ flex: 1 }}>
 				<ScrollView

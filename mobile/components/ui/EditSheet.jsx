@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Modal, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAfterDismissal } from '@/hooks/useAfterDismissal';
 import { Button } from './Button';
 import { ConfirmDialog } from './ConfirmDialog';
 import { Header } from './Header';
@@ -11,12 +12,12 @@ import { ScrollBody } from './ScrollBody';
 
 /**
  * The slide-up sheet of every edit. Mount it to open it, so that each opening starts afresh.
- * Closing it while `dirty` asks first.
+ * Closing it while `dirty` asks first, and while `saving` it stays, to show a failure.
  */
 export function EditSheet({
 	title,
 	confirmLabel = 'Guardar',
-	valid = true,
+	valid,
 	dirty,
 	saving,
 	error,
@@ -26,12 +27,23 @@ export function EditSheet({
 }) {
 	const [asking, setAsking] = useState(false);
 	const insets = useSafeAreaInsets();
-	const close = () => (dirty ? setAsking(true) : onClose());
+	const { afterDismissal, onDismiss } = useAfterDismissal();
 	// An iOS page sheet already starts below the status bar.
 	const edges = {
 		paddingTop: Platform.OS === 'ios' ? 8 : insets.top,
 		paddingBottom: insets.bottom,
 	};
+
+	function close() {
+		if (saving) return;
+		if (dirty) setAsking(true);
+		else onClose();
+	}
+
+	function discard() {
+		setAsking(false);
+		afterDismissal(onClose);
+	}
 
 	return (
 		<Modal
@@ -46,7 +58,15 @@ export function EditSheet({
 				<View className="w-full max-w-xl flex-1">
 					<Header
 						title={title}
-						left={<IconButton icon="close" label="Cerrar" tone="muted" onPress={close} />}
+						left={
+							<IconButton
+								icon="close"
+								label="Cerrar"
+								tone="muted"
+								disabled={saving}
+								onPress={close}
+							/>
+						}
 						right={
 							<Button
 								label={confirmLabel}
@@ -74,7 +94,8 @@ export function EditSheet({
 				confirmLabel="Descartar"
 				cancelLabel="Seguir editando"
 				writes={false}
-				onConfirm={onClose}
+				onConfirm={discard}
+				onDismiss={onDismiss}
 				onClose={() => setAsking(false)}
 			/>
 		</Modal>

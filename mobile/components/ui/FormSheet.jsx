@@ -3,12 +3,12 @@ import { useSubmit } from '@/hooks/useSubmit';
 import { notify } from '@/lib/notify';
 import { EditSheet } from './EditSheet';
 
-/** An EditSheet around a `useSchemaForm`: it calls `save(values)`, says `savedMessage` and closes. */
-export function FormSheet({ form, save, savedMessage = 'Cambios guardados', onClose, ...props }) {
+/** An EditSheet around a `useSchemaForm`: it calls `save(values)`, says so and closes. */
+export function FormSheet({ form, save, onClose, ...props }) {
 	const { isValid, isDirty } = useFormState({ control: form.control });
 	const { submit, saving, error } = useSubmit(form, save, () => {
 		onClose();
-		notify(savedMessage);
+		notify('Cambios guardados');
 	});
 	return (
 		<EditSheet

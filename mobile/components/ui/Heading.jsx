@@ -9,7 +9,7 @@ export function Heading({ title, lead, centered }) {
 			<Text role="heading" variant="display" className={align}>
 				{title}
 			</Text>
-			{lead && <Text className={`text-muted ${align}`}>{lead}</Text>}
+			<Text className={`text-muted ${align}`}>{lead}</Text>
 		</View>
 	);
 }

@@ -13,15 +13,15 @@ const TONES = {
 };
 
 /** A tinted statement. `action` is the props of its Button. */
-export function Notice({ tone = 'accent', icon, title, message, action }) {
-	const [box, toneIcon] = TONES[tone];
+export function Notice({ tone = 'accent', title, message, action }) {
+	const [box, icon] = TONES[tone];
 	return (
 		<View
 			role={tone === 'danger' ? 'alert' : undefined}
 			className={classes('gap-3 rounded-lg p-3', box)}
 		>
 			<View className="flex-row gap-2.5">
-				<Icon name={icon ?? toneIcon} tone={tone} size={22} />
+				<Icon name={icon} tone={tone} size={22} />
 				<View className="flex-1 gap-0.5">
 					{title && <Text className="font-semibold">{title}</Text>}
 					{message && <Text className="text-sm">{message}</Text>}

@@ -1,5 +1,5 @@
-import { useRef, useState } from 'react';
-import { Platform } from 'react-native';
+import { useState } from 'react';
+import { useAfterDismissal } from '@/hooks/useAfterDismissal';
 import { BottomSheet } from './BottomSheet';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
@@ -7,24 +7,17 @@ import { Row } from './Row';
 /** A three-dot button. Each of `actions` is a Row's props: title, icon, onPress, danger, writes. */
 export function OverflowMenu({ label = 'Más opciones', actions }) {
 	const [open, setOpen] = useState(false);
-	const afterClosing = useRef(null);
+	const { afterDismissal, onDismiss } = useAfterDismissal();
 
 	function choose(action) {
 		setOpen(false);
-		// iOS refuses to present a dialog or share sheet while this one is still leaving.
-		if (Platform.OS === 'ios') afterClosing.current = action;
-		else action();
-	}
-
-	function runChosen() {
-		afterClosing.current?.();
-		afterClosing.current = null;
+		afterDismissal(action);
 	}
 
 	return (
 		<>
 			<IconButton icon="ellipsis-horizontal" label={label} onPress={() => setOpen(true)} />
-			<BottomSheet open={open} title={label} onClose={() => setOpen(false)} onDismiss={runChosen}>
+			<BottomSheet open={open} title={label} onClose={() => setOpen(false)} onDismiss={onDismiss}>
 				{actions.map(({ onPress, ...row }) => (
 					<Row key={row.title} trailing={null} onPress={() => choose(onPress)} {...row} />
 				))}

@@ -1,22 +1,10 @@
 import { useState } from 'react';
 import { FlatList, RefreshControl } from 'react-native';
 import { palette } from '@/constants/palette';
-import { FailureNotice } from './Notice';
+import { ListEnd } from './ListEnd';
 import { QueryState } from './QueryState';
-import { Spinner } from './Spinner';
 
-export const loadMore = (query) =>
-	query.hasNextPage && !query.isFetching && !query.isError && query.fetchNextPage();
-
-export function ListEnd({ query }) {
-	if (query.isFetchingNextPage) return <Spinner />;
-	// Being offline already has its banner.
-	if (!query.data || query.error?.code === 'offline') return null;
-	const retry = query.isFetchNextPageError ? query.fetchNextPage : query.refetch;
-	return <FailureNotice error={query.error} onRetry={retry} />;
-}
-
-/** The virtualised list of a `usePagedQuery`, with its skeleton, failure, empty state and refresh. */
+/** The virtualised list of a query's `items`, with its skeleton, failure, empty state and refresh. */
 export function PagedList({
 	query,
 	items = query.items,
@@ -39,7 +27,7 @@ export function PagedList({
 			contentContainerClassName="grow gap-3 p-4"
 			keyboardShouldPersistTaps="handled"
 			keyboardDismissMode="on-drag"
-			onEndReached={() => loadMore(query)}
+			onEndReached={query.loadMore}
 			ListEmptyComponent={<QueryState query={query}>{() => empty}</QueryState>}
 			ListFooterComponent={<ListEnd query={query} />}
 			refreshControl={

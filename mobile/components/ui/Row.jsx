@@ -1,6 +1,6 @@
 import { Pressable, View } from 'react-native';
 import { classes } from '@/lib/classes';
-import { useOnline } from '@/stores/connection';
+import { useBlockedOffline } from '@/stores/connection';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -10,19 +10,8 @@ const BOX = 'min-h-[52px] flex-row items-center gap-3 px-4 py-2.5';
  * A line of a Section. With `onPress` it is a button and ends in a chevron, unless `trailing` says
  * what it ends in. `writes` disables it while offline.
  */
-export function Row({
-	icon,
-	title,
-	detail,
-	danger,
-	trailing,
-	onPress,
-	disabled,
-	writes,
-	...props
-}) {
-	const online = useOnline();
-	const unavailable = Boolean(disabled || (writes && !online));
+export function Row({ icon, title, detail, danger, trailing, onPress, writes, ...props }) {
+	const unavailable = useBlockedOffline(writes);
 	const content = (
 		<>
 			{icon && <Icon name={icon} size={22} tone={danger ? 'danger' : 'accent'} />}

@@ -1,15 +1,11 @@
-import { router } from 'expo-router';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { goBack } from '@/lib/goBack';
 import { Header } from './Header';
 import { IconButton } from './IconButton';
 import { OfflineBanner } from './OfflineBanner';
 import { ScrollBody } from './ScrollBody';
-
-/** A screen opened from a link or a push has nothing behind it, and goes to `fallback`. */
-export const goBack = (fallback = '/') =>
-	router.canGoBack() ? router.back() : router.replace(fallback);
 
 /**
  * The frame of every screen: safe areas, header, offline banner, body and a footer that rides on the

@@ -1,12 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { setOnline } from '@/stores/connection';
-import { noNetwork, refusal, timeout } from '@/testing/fakeServer';
+import { failing, noNetwork, refusal, timeout } from '@/testing/fakeServer';
 import { announce } from '@/testing/fakeSocket';
 import { press } from '@/testing/gestures';
 import { openApp } from '@/testing/openApp';
 import { appointment, list } from '@/testing/records';
 
-const failing = (error) => () => Promise.reject(error);
 const button = (name) => screen.getByRole('button', { name });
 const choose = (name) => press(name, 'radio');
 
@@ -117,6 +116,25 @@ test('cancelling asks first, and says when the patient was not told', async () =
 	await press('Sí, cancelar');
 	await screen.findByText('Cita cancelada. No le avisamos: pidió no recibir mensajes.');
 });
+
+test.each([
+	['move', 'Mover cita', () => press('Mover').then(() => choose('16:00')), 'Guardar'],
+	['cancel', '¿Cancelar esta cita?', () => press('Cancelar cita'), 'Sí, cancelar'],
+])(
+	"the phone's back button during a %s does not hide its failure",
+	async (call, label, open, confirm) => {
+		let fail;
+		const answer = () => new Promise((_, reject) => (fail = reject));
+		await openDetail({}, { [`POST /appointments/a1/${call}`]: answer });
+		await open();
+		await press(confirm);
+		await waitFor(() => expect(button(confirm)).toBeDisabled());
+		const [modal] = screen.UNSAFE_getAllByProps({ 'aria-label': label });
+		await act(async () => modal.props.onRequestClose());
+		await act(async () => fail(timeout()));
+		expect(await screen.findByText('El servidor tardó demasiado en responder.')).toBeOnTheScreen();
+	},
+);
 
 test('an appointment that has begun takes its outcome instead of changes', async () => {
 	const server = await openDetail({ start: '2027-01-08T08:30:00-06:00' });

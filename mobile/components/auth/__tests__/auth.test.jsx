@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { readToken } from '@/lib/tokenStorage';
-import { refusal, timeout } from '@/testing/fakeServer';
+import { failing, refusal, timeout } from '@/testing/fakeServer';
 import { fill, press } from '@/testing/gestures';
 import { openApp } from '@/testing/openApp';
 import { professional } from '@/testing/professional';
@@ -42,10 +42,8 @@ test('mistakes are named beside their fields and nothing is sent', async () => {
 });
 
 test('a taken address is explained, and follows the professional to sign-in', async () => {
-	await openSignUp(() =>
-		Promise.reject(
-			refusal(409, { code: 'email_taken', field: 'email', message: 'Ya hay una cuenta.' }),
-		),
+	await openSignUp(
+		failing(refusal(409, { code: 'email_taken', field: 'email', message: 'Ya hay una cuenta.' })),
 	);
 	await typeCredentials();
 	await press('Crear cuenta');
@@ -56,7 +54,7 @@ test('a taken address is explained, and follows the professional to sign-in', as
 });
 
 test('after a timeout, Retry sends what was typed again', async () => {
-	const server = await openSignUp(() => Promise.reject(timeout()));
+	const server = await openSignUp(failing(timeout()));
 	await typeCredentials();
 	await press('Crear cuenta');
 	await screen.findByText('El servidor tardó demasiado en responder.');

@@ -2,13 +2,12 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { screen as routes } from 'expo-router/testing-library';
 import { io } from 'socket.io-client';
-import { refusal, timeout } from '@/testing/fakeServer';
+import { failing, refusal, timeout } from '@/testing/fakeServer';
 import { announce } from '@/testing/fakeSocket';
 import { fill, press } from '@/testing/gestures';
 import { openApp } from '@/testing/openApp';
 import { appointment, conversation, HANDOFF, list, message } from '@/testing/records';
 
-const failing = (error) => () => Promise.reject(error);
 const SEND = 'POST /conversations/c1/messages';
 
 // The chat draws nothing until it has a height.

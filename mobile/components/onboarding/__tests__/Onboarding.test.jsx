@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { refusal } from '@/testing/fakeServer';
+import { failing, refusal } from '@/testing/fakeServer';
 import { fill, press } from '@/testing/gestures';
 import { openApp } from '@/testing/openApp';
 import { professional } from '@/testing/professional';
@@ -33,9 +33,18 @@ test('an address is required only for in-person visits', async () => {
 	expect(server.sent('PATCH /me')).toMatchObject([{ modes: ['online'], address: null }]);
 });
 
+test('a missing specialty is also mentioned beside the button, until it is chosen', async () => {
+	await openStep(0, { specialty: null });
+	await press('Continuar');
+	await screen.findByText(/^Corrige lo marcado/);
+	await press(/^Especialidad/);
+	await press('Nutrición', 'radio');
+	expect(screen.queryByText(/^Corrige lo marcado/)).toBeNull();
+});
+
 test('a failed save keeps what was typed', async () => {
 	const server = await openStep(0);
-	server.answers['PATCH /me'] = () => Promise.reject(refusal(500));
+	server.answers['PATCH /me'] = failing(refusal(500));
 	await fill('Tu nombre', 'Dra. Sofía');
 	await press('Continuar');
 	await screen.findByRole('button', { name: 'Reintentar' });

@@ -3,13 +3,11 @@ import * as Sharing from 'expo-sharing';
 import { queryClient } from '@/lib/queryClient';
 import { endSession } from '@/stores/session';
 import { files } from '@/testing/fakeFiles';
-import { noNetwork, refusal } from '@/testing/fakeServer';
+import { failing, noNetwork, refusal } from '@/testing/fakeServer';
 import { announce } from '@/testing/fakeSocket';
-import { fill, press } from '@/testing/gestures';
+import { fill, finishDismissal, press } from '@/testing/gestures';
 import { openApp } from '@/testing/openApp';
 import { appointment, conversation, list, patient } from '@/testing/records';
-
-const failing = (error) => () => Promise.reject(error);
 
 async function openPatient(changes) {
 	const server = await openApp('/patients', {
@@ -29,9 +27,7 @@ async function openPatient(changes) {
 async function chooseFromMenu(action) {
 	await press('Más opciones');
 	await press(action);
-	// On iOS the action waits for the menu to have left.
-	const [menu] = screen.UNSAFE_getAllByProps({ 'aria-label': 'Más opciones', visible: false });
-	await act(async () => menu.props.onDismiss());
+	await finishDismissal('Más opciones');
 }
 
 test('the list masks phones, and a search with no match says so', async () => {

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
-import { refusal } from '@/testing/fakeServer';
-import { fill, press } from '@/testing/gestures';
+import { failing, refusal } from '@/testing/fakeServer';
+import { fill, finishDismissal, press } from '@/testing/gestures';
 import { openApp } from '@/testing/openApp';
 import { professional } from '@/testing/professional';
 
@@ -14,6 +14,13 @@ test('sharing hands the system a ready message with the name and the link', asyn
 	expect(message.endsWith(professional().link)).toBe(true);
 });
 
+test('a share sheet that does not open says so', async () => {
+	jest.spyOn(Share, 'share').mockRejectedValue(new Error('No activity found'));
+	await openApp('/settings');
+	await press('Compartir');
+	expect(await screen.findByText('No se pudo compartir el link.')).toBeOnTheScreen();
+});
+
 test('a greeting over 300 characters is explained and cannot be saved', async () => {
 	await openApp('/settings');
 	await press(/^Saludo/);
@@ -24,7 +31,7 @@ test('a greeting over 300 characters is explained and cannot be saved', async ()
 
 test('a failed save keeps the sheet, and closing it asks first', async () => {
 	await openApp('/settings', {
-		answers: { 'PATCH /me': () => Promise.reject(refusal(503, { message: 'En mantenimiento.' })) },
+		answers: { 'PATCH /me': failing(refusal(503, { message: 'En mantenimiento.' })) },
 	});
 	await press(/^Saludo/);
 	await fill('Tu saludo', 'Con gusto te atiendo.');
@@ -35,6 +42,9 @@ test('a failed save keeps the sheet, and closing it asks first', async () => {
 	expect(screen.getByLabelText('Tu saludo')).toHaveDisplayValue('Con gusto te atiendo.');
 	await press('Cerrar');
 	await press('Descartar');
+	// iOS would leave the sheet stuck on screen if it went together with its dialog.
+	expect(screen.getByLabelText('Tu saludo')).toBeOnTheScreen();
+	await finishDismissal('¿Descartar los cambios?');
 	await waitFor(() => expect(screen.queryByLabelText('Tu saludo')).toBeNull());
 });
 

@@ -1,10 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { readToken } from '@/lib/tokenStorage';
-import { refusal, timeout } from '@/testing/fakeServer';
+import { failing, refusal, timeout } from '@/testing/fakeServer';
+import { press } from '@/testing/gestures';
 import { openApp } from '@/testing/openApp';
 import { professional } from '@/testing/professional';
-
-const failing = (error) => () => Promise.reject(error);
 
 test('a fresh install opens on sign-up', async () => {
 	await openApp('/', { signedIn: false });
@@ -29,6 +28,6 @@ test('a slow server ends in Retry, which opens the account', async () => {
 	const server = await openApp('/', { me: failing(timeout()) });
 	await screen.findByText('El servidor tardó demasiado en responder.');
 	server.answers['GET /me'] = professional();
-	await userEvent.press(screen.getByRole('button', { name: 'Reintentar' }));
+	await press('Reintentar');
 	expect(await screen.findByText('Sin citas')).toBeOnTheScreen();
 });

@@ -1,10 +1,10 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { millisecondsInWeek } from 'date-fns/constants';
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
-import { ONBOARDING_STEPS } from '@/constants/navigation';
+import { ONBOARDING_STEPS } from '@/constants/onboarding';
+import { accountStorage } from '@/lib/accountStorage';
+import { readToken } from '@/lib/tokenStorage';
 import { useSession } from '@/stores/session';
-import { accountStorage } from './accountStorage';
-import { readToken } from './tokenStorage';
 
 const whole = (data) => data;
 

@@ -38,7 +38,15 @@ function FreeTimes({ slots, start, timezone, onPick }) {
  * Picks one of the server's free times and calls `save({start, clientId})`. When moving,
  * `appointmentId` frees that appointment's own time. `children` go above the days.
  */
-export function TimeSheet({ firstDay, appointmentId, save, done, onClose, children, ...sheet }) {
+export function TimePickerSheet({
+	firstDay,
+	appointmentId,
+	save,
+	done,
+	onClose,
+	children,
+	...sheet
+}) {
 	const { today, timezone } = useNow();
 	const [day, setDay] = useState(firstDay ?? today);
 	const [start, setStart] = useState(null);

@@ -1,7 +1,7 @@
+import { queryClient } from '@/lib/queryClient';
+import { discardSharedFiles } from '@/lib/shareJson';
 import { discardDraft } from '@/stores/drafts';
-import { queryClient } from './queryClient';
 import { refresh } from './refresh';
-import { discardSharedFiles } from './shareJson';
 
 /** Takes an erased patient out of all that this phone holds, without waiting for the network. */
 export function forgetPatient({ patientId, conversationId }) {

@@ -10,7 +10,11 @@ import { StatusChip } from './StatusChip';
 const MODE_ICONS = { in_person: 'location-outline', online: 'videocam-outline' };
 
 /** An appointment in a list. `title` is its patient in the Agenda, and its day in a history. */
-export function VisitCard({ appointment: { id, start, end, mode, status }, title, timezone }) {
+export function AppointmentCard({
+	appointment: { id, start, end, mode, status },
+	title,
+	timezone,
+}) {
 	const struck = status === 'cancelled' && 'text-muted line-through';
 	return (
 		<Card className="flex-row py-3" onPress={() => router.push(`/visits/${id}`)}>

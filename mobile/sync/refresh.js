@@ -1,5 +1,5 @@
 // What is read again after each kind of change, whether this phone made it or the server told of it.
-import { queryClient } from './queryClient';
+import { queryClient } from '@/lib/queryClient';
 
 const JOIN = { cancelRefetch: false };
 const waiting = new Map();

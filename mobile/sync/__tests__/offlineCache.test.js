@@ -4,10 +4,10 @@ import {
 	persistQueryClientRestore,
 	persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
+import { forgetToken } from '@/lib/tokenStorage';
 import { beginSession, endSession } from '@/stores/session';
 import { appointment, conversation, list, message, patient } from '@/testing/records';
 import { offlineCache } from '../offlineCache';
-import { forgetToken } from '../tokenStorage';
 
 const paged = (...pages) => ({ pages, pageParams: pages.map(() => null) });
 const stored = async () =>

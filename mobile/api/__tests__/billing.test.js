@@ -1,5 +1,5 @@
-import { fakeServer, noNetwork } from '@/testing/fakeServer';
-import { accountStorage } from '../accountStorage';
+import { accountStorage } from '@/lib/accountStorage';
+import { failing, fakeServer, noNetwork } from '@/testing/fakeServer';
 import { billing } from '../billing';
 
 const ENTITLEMENT = 'GET /billing/entitlement';
@@ -19,7 +19,7 @@ test('products carry a Mexican price, and the trial only while the account still
 test('offline, the stored entitlement is read, but Restore needs the server', async () => {
 	fakeServer({
 		'POST /billing/purchase': { active: true, product: 'yearly' },
-		[ENTITLEMENT]: () => Promise.reject(noNetwork()),
+		[ENTITLEMENT]: failing(noNetwork()),
 	});
 	await expect(billing.getEntitlement()).rejects.toMatchObject({ code: 'offline' });
 	await billing.purchase('yearly');

@@ -1,4 +1,5 @@
 import { io } from 'socket.io-client';
+import { SERVER_URL } from '@/lib/serverUrl';
 import { forgetPatient } from './forgetPatient';
 import {
 	refresh,
@@ -8,7 +9,6 @@ import {
 	refreshEverything,
 	refreshPatients,
 } from './refresh';
-import { SERVER_URL } from './serverUrl';
 
 const conversationChanged = ({ conversationId }) => refreshConversation(conversationId);
 

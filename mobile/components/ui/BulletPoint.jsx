@@ -3,7 +3,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 /** One line of an explanation, led by an icon. */
-export function Point({ icon, tone = 'accent', title, text }) {
+export function BulletPoint({ icon, tone = 'accent', title, text }) {
 	return (
 		<View className="flex-row gap-3">
 			<Icon name={icon} tone={tone} size={22} />

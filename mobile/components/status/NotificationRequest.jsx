@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { useMe } from '@/hooks/useMe';
 import { usePush } from '@/hooks/usePush';
 import { accountStorage } from '@/lib/accountStorage';
+import { BulletPoint } from '../ui/BulletPoint';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { Point } from '../ui/Point';
 
 const ANSWERED = 'notification-request-answered';
 
@@ -23,14 +23,14 @@ export function NotificationRequest() {
 
 	return (
 		<Card>
-			<Point
+			<BulletPoint
 				icon="notifications-outline"
 				title="Entérate cuando un paciente te necesite"
 				text="Te avisamos si alguien pide hablar contigo, hace una pregunta clínica o cambia una cita cercana."
 			/>
 			<View className="flex-row flex-wrap gap-2">
 				<Button label="Ahora no" variant="plain" className="grow" onPress={dismiss} />
-				<Button label="Activar avisos" className="grow" onPress={() => ask().finally(dismiss)} />
+				<Button label="Activar avisos" className="grow" onPress={() => ask(dismiss)} />
 			</View>
 		</Card>
 	);

@@ -25,6 +25,15 @@ test("the reason comes before the system's prompt, and a yes registers the phone
 	expect(screen.queryByText(REASON)).toBeNull();
 });
 
+test('a prompt that fails says so, and can be asked for again', async () => {
+	permissionIs(false, true);
+	Notifications.requestPermissionsAsync.mockRejectedValue(new Error('No activity found'));
+	await openApp('/');
+	await press('Activar avisos');
+	await screen.findByText('No se pudo pedir el permiso para avisarte.');
+	expect(screen.getByText(REASON)).toBeOnTheScreen();
+});
+
 test('"Ahora no" spends no prompt', async () => {
 	permissionIs(false, true);
 	await openApp('/');
@@ -35,6 +44,7 @@ test('"Ahora no" spends no prompt', async () => {
 
 test("Settings explains a denial and opens the system's settings", async () => {
 	permissionIs(false, false);
+	Linking.openSettings.mockResolvedValue();
 	await openApp('/settings');
 	await screen.findByText('Tu teléfono bloquea los avisos');
 	await press('Abrir ajustes del sistema');
