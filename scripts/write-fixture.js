@@ -29,12 +29,12 @@ async function live(world) {
 	await regular.book(practice, 'el jueves en la tarde');
 	await regular.book(practice, 'quiero una cita el lunes');
 	await regular.join(other, 'María Muñoz');
-	const elsewhere = await regular.book(other, 'el miércoles');
+	const elsewhere = await regular.book(other, 'el viernes');
 	await leaver.join(practice, "Seán O'Brien");
 	const { id } = await leaver.book(practice, 'el martes');
 	await world.advance(DAY + HOUR);
-
 	await world.advance(5 * MINUTE);
+
 	await regular.act({ text: 'hola' });
 	await leaver.say('quiero hablar con una persona');
 	push.failNext({ count: Infinity });
