@@ -198,7 +198,7 @@ main {
 	user-select: all;
 }
 #pushes {
-	max-height: 84px;
+	max-height: 88px;
 	overflow-y: auto;
 	list-style: none;
 }
