@@ -73,6 +73,8 @@ export function createOAuth({ state, clock, secrets, idTokens }) {
 		}
 		const asked = request.scope.split(' ');
 		const scope = asked.filter((one) => grant !== 'no_scope' || !isCalendarScope(one)).join(' ');
+		// Signed now, since making the first key could outlast the client's wait at the exchange.
+		const idToken = scope.includes('openid') ? await idTokens.sign(account) : undefined;
 		const { era, hasConsented } = accountOf(account);
 		const isOffline =
 			grant !== 'no_refresh_token' &&
@@ -80,16 +82,16 @@ export function createOAuth({ state, clock, secrets, idTokens }) {
 			(!hasConsented || /\bconsent\b/.test(request.prompt));
 		const code = `4/${randomUUID()}`;
 		accounts.set(account, { era, hasConsented: true });
-		codes.set(code, { request, account, scope, era, isOffline, at: clock.now() });
+		codes.set(code, { request, account, scope, era, isOffline, idToken, at: clock.now() });
 		return { code, state: request.state, scope };
 	}
 
-	async function redeemCode(form) {
+	function redeemCode(form) {
 		const issued = codes.get(form.code);
 		codes.delete(form.code);
 		if (!issued || issued.at + CODE_LIFE < clock.now())
 			throw oauthError('invalid_grant', 'Bad code');
-		const { request, account, scope, era, isOffline } = issued;
+		const { request, account, scope, era, isOffline, idToken } = issued;
 		if (request.redirect_uri !== form.redirect_uri)
 			throw oauthError('redirect_uri_mismatch', 'Bad Request');
 		if (!provesPossession(request, form.code_verifier)) {
@@ -99,7 +101,7 @@ export function createOAuth({ state, clock, secrets, idTokens }) {
 		return {
 			...accessFor(grants.set(id, { id, account, scope, era })),
 			refresh_token: isOffline ? `1//${id}` : undefined,
-			id_token: scope.includes('openid') ? await idTokens.sign(account) : undefined,
+			id_token: idToken,
 		};
 	}
 
