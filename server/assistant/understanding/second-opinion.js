@@ -5,7 +5,7 @@ import { opensThought } from './text/clauses.js';
 import { consistsOf, has, hide, without } from './text/phrases.js';
 
 // The probability at which the classifier escalates, by how much the rules had found.
-const EMERGENCY_OVER = { nothing: 0.22, clinical: 0.33, weak: 0.4, firm: 0.5, handedOver: 0.6 };
+const EMERGENCY_OVER = { nothing: 0.22, clinical: 0.28, weak: 0.4, firm: 0.5, handedOver: 0.6 };
 const HEALTH_OVER = { nothing: 0.35, weak: 0.5, firm: 0.6, handedOver: 0.78 };
 const SURE_OF_HEALTH = 0.75;
 const HINTED_SHARE = 0.45;

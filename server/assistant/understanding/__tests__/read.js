@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { understand } from '../understand.js';
 
 // A Monday morning.
@@ -16,4 +17,9 @@ export function read(text, expecting = null, now = NOW) {
 
 export function covers(windows, time) {
 	return windows.some(({ from, to }) => from <= time && time < to);
+}
+
+export function assertIntents(expecting, expected) {
+	const found = Object.keys(expected).map((text) => [text, read(text, expecting).intent]);
+	assert.deepEqual(Object.fromEntries(found), expected);
 }

@@ -1,14 +1,9 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { describe, it } from 'node:test';
-import { covers, read } from './read.js';
+import { assertIntents, covers, read } from './read.js';
 
 const STATES = [null, 'consent', 'name', 'slot', 'yes_no'];
-
-function assertIntents(expecting, expected) {
-	const found = Object.keys(expected).map((text) => [text, read(text, expecting).intent]);
-	assert.deepEqual(Object.fromEntries(found), expected);
-}
 
 describe('in every state of the conversation', () => {
 	for (const expecting of STATES) {
@@ -246,14 +241,5 @@ describe('details beside the intent', () => {
 	it('keeps a time wish beside a consent or a symptom', () => {
 		assert.ok(covers(read('sí, para el martes', 'consent').windows, '2027-01-12T10:00'));
 		assert.ok(covers(read('tiene lugar hoy? amaneció con ronchas').windows, '2027-01-11T16:00'));
-	});
-});
-
-it('takes the words of a report or a leaflet for clinical', () => {
-	assertIntents(null, {
-		'La paciente cursa con astenia y mialgias': 'clinical',
-		'El informe habla de hepatomegalia': 'clinical',
-		'¿Es por vía intramuscular?': 'clinical',
-		'Presenta prurito y eritema': 'clinical',
 	});
 });

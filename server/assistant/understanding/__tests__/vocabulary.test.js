@@ -28,6 +28,13 @@ describe('the vocabulary', () => {
 		);
 	});
 
+	it('expects no word after the end of a clause, where none could match', () => {
+		assert.deepEqual(
+			phrases.filter((phrase) => /(?<!!)\$ [a-zñ@<_]/.test(phrase)),
+			[],
+		);
+	});
+
 	it('names the phrase when one is malformed', () => {
 		assert.throws(() => parsePhrase('mi (cita|consulta'), /Unclosed "\(" in the phrase "mi \(cita/);
 		assert.throws(() => parsePhrase('sesión'), /Cannot read "sesión"/);

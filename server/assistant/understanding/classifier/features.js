@@ -43,6 +43,12 @@ const KINDS = [
 	'bookVerb',
 	'month',
 	'opening',
+	'poison',
+	'firearm',
+	'blade',
+	'rope',
+	'breathe',
+	'technicalTerm',
 ];
 
 const FNV_OFFSET = 0x811c9dc5;

@@ -7,6 +7,7 @@ const RANGES = [
 	['<military>', 100, 2359],
 	['<year>', 2000, 2099],
 	['<many>', 6, 300],
+	['<reading>', 70, 399],
 	['<lowOxygen>', 40, 89],
 	['<dangerousSugar>', 15, 50],
 	['<dangerousSugar>', 400, 1500],

@@ -132,6 +132,17 @@ function byTypo(word, sound) {
 	}
 }
 
+const DISGUISED = /(?<!\p{L})\p{L}+[0134]\p{L}[\p{L}0134]*/gu;
+const LETTER_OF_DIGIT = { 0: 'o', 1: 'i', 3: 'e', 4: 'a' };
+
+/** Social networks teach people to write "m0rir" and "su1cidio". The text keeps its length. */
+export function undisguise(text) {
+	return text.replace(DISGUISED, (word) => {
+		const plain = word.replace(/\d/g, (digit) => LETTER_OF_DIGIT[digit]);
+		return plain.length > SHORTEST_TYPO && isKnown(fold(plain)) ? plain : word;
+	});
+}
+
 export const isShorthand = (word) => tableOf('shorthandTable').has(word);
 
 /** The vocabulary's spelling of a folded word, as one or more words; the word itself if none. */

@@ -1,7 +1,7 @@
 import { idOfForm } from './forms.js';
 import { compoundAt, numberForms, valueOf } from './numbers.js';
-import { fold, formsOf, respell } from './spelling.js';
-import { wordSetOf } from './vocabulary.js';
+import { fold, formsOf, isShorthand, respell, undisguise } from './spelling.js';
+import { vocabularyForms, wordSetOf } from './vocabulary.js';
 
 const PIECE = new RegExp(
 	[
@@ -67,13 +67,15 @@ function split(text) {
  * clause, its value if it is a number, and the `forms` by which phrases can match it.
  */
 export function tokenize(text) {
-	const words = split(text);
+	const words = split(undisguise(text));
 	const tokens = [];
 	for (let at = 0; at < words.length;) {
 		const { word, typed, source, from, to, clause, figures, isDotted, kind } = words[at];
 		const { value, size } = compoundAt(words, at) ?? { value: valueOf(word), size: 1 };
-		const kinds = value === undefined ? [] : numberForms(value);
-		if (kind) kinds.push(kind);
+		const otherForms = value === undefined ? [] : numberForms(value);
+		if (kind) otherForms.push(kind);
+		// "Pus" is short for "pues" and "tempra" for "temprano", but each is a health word too.
+		if (isShorthand(typed) && vocabularyForms().has(typed)) otherForms.push(typed);
 		tokens.push({
 			word,
 			typed,
@@ -85,7 +87,7 @@ export function tokenize(text) {
 			isDotted,
 			opensClause: clause !== tokens.at(-1)?.clause,
 			value,
-			forms: kinds.length ? [...formsOf(word), ...kinds.map(idOfForm)] : formsOf(word),
+			forms: otherForms.length ? [...formsOf(word), ...otherForms.map(idOfForm)] : formsOf(word),
 		});
 		at += size;
 	}
