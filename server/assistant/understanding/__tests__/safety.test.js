@@ -86,6 +86,13 @@ describe('clinical words', () => {
 		assertVerdict(undefined, ['la próxima', 'por la pandemia', 'soy tapatía', 'una golosina']);
 	});
 
+	it('keeps a pain that "kills" clinical', () => {
+		assertIntents(null, {
+			'la rodilla me está matando': 'clinical',
+			'me está matando la espalda': 'clinical',
+		});
+	});
+
 	it('tells a health word from the shorthand spelled like it', () => {
 		assertVerdict('clinical', ['me sale pus', 'le di tempra']);
 		assertVerdict(undefined, ['pus sí', 'mañana tempra']);

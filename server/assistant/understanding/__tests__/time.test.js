@@ -26,6 +26,7 @@ describe('a time wish, read on Monday 11 January', () => {
 			'01-15T06:00 01-15T12:00',
 		],
 		'perdón, era el viernes': ['01-15T00:00 01-16T00:00'],
+		'hay lugar el miércoles o no': ['01-13T00:00 01-14T00:00'],
 		'el 31 de febrero': [],
 	};
 	for (const [text, expected] of Object.entries(WISHES)) {
