@@ -18,7 +18,12 @@ function readYesNo(tokens, expecting) {
 function answerToSlots({ tokens, time, cues, topics, manner }) {
 	if (cues.cancels && !time.wanted.length) return undefined;
 	if (cues.asksOwn && cues.owns) return undefined;
+	if (has('checkingTime', tokens) && time.wanted.length) return { intent: 'my_appointment' };
 	const picked = readChoice(tokens, time);
+	// Taken as an answer, "cámbiala al jueves" would book a second appointment. "En vez de las 5"
+	// may only set a listed slot aside.
+	const movesOwn = cues.moves && time.wanted.length > 0 && !has('replacing', tokens);
+	if (movesOwn && picked?.chosenBy !== 'place') return undefined;
 	if (picked) return { intent: 'choose', ...picked };
 	if (topics.length > 0 && !cues.books && !has('askingMore', tokens)) {
 		return time.wanted.length && topics[0] === 'hours'

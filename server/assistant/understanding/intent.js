@@ -23,6 +23,7 @@ function unprompted(message) {
 	if (asksOnlyAboutPractice(message, scheduling))
 		return { intent: 'practice_info', isCertain: message.topics.includes('duration') };
 	if (scheduling) return { intent: scheduling };
+	if (has('aboutConsent', tokens)) return { intent: 'other' };
 	if (consistsOf(['thanking', 'greeting', 'acknowledging', 'courtesy'], tokens)) {
 		return { intent: smallTalk(tokens) ?? (has('hailing', tokens) ? 'greeting' : 'other') };
 	}

@@ -125,6 +125,22 @@ describe('choosing a slot', () => {
 	});
 });
 
+describe('under a list of slots', () => {
+	it('hears a move or a check of the own appointment, which must not book another', () => {
+		assertIntents('slot', {
+			'mejor cámbiala al jueves': 'reschedule',
+			'cámbiala al miércoles a las 4': 'reschedule',
+			'es el jueves a las 4, ¿verdad?': 'my_appointment',
+			'el jueves pero a las 11 en vez de las 10': 'book',
+		});
+	});
+});
+
+it('hands nobody over for asking why data is needed, or for "taking" a session online', () => {
+	assertIntents('consent', { '¿para qué quieren mis datos?': 'other' });
+	assertIntents(null, { '¿la puedo tomar en línea?': 'practice_info', 'ok acepto': 'other' });
+});
+
 describe('yes and no', () => {
 	it('takes no doubt or counter-proposal for a yes', () => {
 		for (const text of [
