@@ -1,6 +1,6 @@
 import { linkText } from '#schemas/link-code';
-import { loadPractice } from '#server/accounts/practice';
 import { accountWith } from '#server/accounts/sign-up';
+import { loadPractice } from '#server/practice';
 import { apiClient, setUpPractice, weekdayHours } from './practice-setup.js';
 
 export const DEMO_SIGN_IN = { email: 'demo@citas.example', password: 'demo-citas' };

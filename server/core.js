@@ -3,7 +3,7 @@ import { createEvents } from '#server/db/events';
 import { openQueue } from '#server/db/queue';
 import { createTransactions } from '#server/db/transaction';
 import { createPushClient } from '#server/services/expo-push';
-import { createGoogle } from '#server/services/google/client';
+import { CALLBACK_PATH, createGoogle } from '#server/services/google/client';
 import { createWhatsAppClient } from '#server/services/whatsapp/client';
 import { JOBS } from './jobs.js';
 import { createKeys } from './keys.js';
@@ -44,7 +44,7 @@ export async function openCore({ kind, settings, engine, clock, log }) {
 		google: createGoogle({
 			clientId: settings.googleClientId,
 			clientSecret: settings.googleClientSecret,
-			redirectUri: `${settings.publicUrl}/oauth/google/callback`,
+			redirectUri: settings.publicUrl + CALLBACK_PATH,
 			baseUrl: settings.googleApiUrl ?? null,
 			timeoutMs,
 			clock,

@@ -2,7 +2,7 @@ import { checkReceipts } from '#server/alerts/receipts';
 import { sendAlerts } from '#server/alerts/send';
 import { takeTurns } from '#server/assistant/turn';
 import { sendMessages } from '#server/outbox/sender';
-import { forgetStranger } from '#server/patients/persons';
+import { forgetStranger } from '#server/persons/persons';
 import { tendPractice } from '#server/scheduling/practice-job';
 import { runUpkeep } from './upkeep.js';
 

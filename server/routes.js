@@ -3,9 +3,9 @@ import { accountRoutes } from '#server/accounts/routes';
 import { alertRoutes } from '#server/alerts/routes';
 import { billingRoutes } from '#server/billing/routes';
 import { calendarRoutes } from '#server/calendar/routes';
-import { conversationRoutes } from '#server/conversations/routes';
 import { Refusal } from '#server/http/refusal';
 import { webhookRoutes } from '#server/inbound/webhook-routes';
+import { inboxRoutes } from '#server/inbox/routes';
 import { marketingRoutes } from '#server/marketing/routes';
 import { pageRoutes } from '#server/pages/routes';
 import { patientRoutes } from '#server/patients/routes';
@@ -35,7 +35,7 @@ export const ROUTES = [
 	availabilityRoutes,
 	appointmentRoutes,
 	reminderRoutes,
-	conversationRoutes,
+	inboxRoutes,
 	patientRoutes,
 	pageRoutes,
 ];

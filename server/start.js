@@ -1,8 +1,8 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { startWorkers } from '#server/db/workers';
-import { buildApp } from '#server/http/app';
 import { attachRealtime } from '#server/realtime/sockets';
+import { buildApp } from './app.js';
 import { SECOND } from './clock.js';
 import { JOBS } from './jobs.js';
 import { SetupError } from './settings.js';

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { purgeExpiredCredentials } from '#server/accounts/upkeep';
-import { forgetStrangers } from '#server/patients/persons';
+import { forgetStrangers } from '#server/persons/persons';
 import { DAY, HOUR, later } from './clock.js';
 
 const WITHOUT_CONSENT = 30 * DAY;

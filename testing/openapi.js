@@ -5,7 +5,7 @@ import {
 	serializerCompiler,
 	validatorCompiler,
 } from 'fastify-type-provider-zod';
-import { buildApp } from '#server/http/app';
+import { buildApp } from '#server/app';
 import { createLog } from '#server/log';
 import { productRoutes } from './route-walk.js';
 

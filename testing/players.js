@@ -1,10 +1,10 @@
 // Plays professionals and patients against a running server, over HTTP and through the stand-ins.
 import assert from 'node:assert/strict';
-import { linkText } from '#schemas/link-code';
 import { apiClient, setUpPractice, weekdayHours } from '#sandbox/practice-setup';
 import { repliesTo } from '#sandbox/settle';
+import { linkText } from '#schemas/link-code';
 import { DAY } from '#server/clock';
-import { localMidnight, toInstant } from '#server/scheduling/zone';
+import { localMidnight, toInstant } from '#server/zone';
 
 export const PASSWORD = 'una clave larga';
 

@@ -9,7 +9,7 @@
 //   < text                   a message to the patient, its further lines indented, its options last
 import assert from 'node:assert/strict';
 import { HOUR } from '#server/clock';
-import { fromWallClock } from '#server/scheduling/zone';
+import { fromWallClock } from '#server/zone';
 
 const STEPS = {
 	'already a patient': ({ patient, practice }) => patient.join(practice),

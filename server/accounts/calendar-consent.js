@@ -2,9 +2,9 @@ import { addWeeks, startOfWeek } from 'date-fns';
 import { fromZonedTime, toZonedTime } from 'date-fns-tz';
 import { adoptCalendar, withCalendar } from '#server/calendar/connection';
 import { Refusal } from '#server/http/refusal';
+import { loadPractice } from '#server/practice';
 import { GoogleError } from '#server/services/google/errors';
 import { holderOf, issueToken, spendToken } from './one-time-tokens.js';
-import { loadPractice } from './practice.js';
 import { newState } from './return-address.js';
 
 const PURPOSE = 'calendar_consent';

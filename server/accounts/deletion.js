@@ -1,8 +1,8 @@
+import { countFutureAppointments } from '#server/agenda/queries';
 import { windDownCalendar } from '#server/calendar/wind-down';
 import { anonymiseConsents } from '#server/marketing/consent';
 import { erasePatientsOf } from '#server/patients/erasure';
-import { countFutureAppointments } from '#server/scheduling/appointment-queries';
-import { loadPractice } from './practice.js';
+import { loadPractice } from '#server/practice';
 import { endAllSessions } from './sessions.js';
 
 export async function describeDeletion({ db, clock }, professionalId) {

@@ -4,7 +4,7 @@ import { linkText } from '#schemas/link-code';
 import { describeEntitlement, entitlementSchema } from '#server/billing/entitlement';
 import { pageUrls } from '#server/pages/addresses';
 import { patientNoticeUrl } from '#server/pages/patient-notice';
-import { loadPractice, onboardingStep, reasonNotLive } from './practice.js';
+import { loadPractice, onboardingStep, reasonNotLive } from '#server/practice';
 import { signedOut } from './sessions.js';
 
 const optionalText = z.string().nullable();

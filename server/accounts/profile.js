@@ -1,7 +1,7 @@
 import { ADDRESS_MISSING } from '#schemas/profile';
 import { Refusal } from '#server/http/refusal';
 import { setMarketingChoice } from '#server/marketing/consent';
-import { hasProfile } from './practice.js';
+import { hasProfile } from '#server/practice';
 import { signedOut } from './sessions.js';
 
 /** Takes what `meChangesSchema` gives. A profile may be filled in any order, but never emptied. */

@@ -1,5 +1,6 @@
 import { html } from 'ghtml';
 import { sendBadLink, sendPage } from '#server/pages/layout';
+import { CALLBACK_PATH } from '#server/services/google/client';
 import { returnAddresses, returnAddressOf } from './return-address.js';
 
 const FORWARDED = ['state', 'code', 'error'];
@@ -23,7 +24,7 @@ export async function relayRoutes(app, { core: { settings } }) {
 	const config = { public: true };
 	const schema = { summary: "Forward Google's answer to the app" };
 
-	app.get('/oauth/google/callback', { config, schema }, async ({ query }, reply) => {
+	app.get(CALLBACK_PATH, { config, schema }, async ({ query }, reply) => {
 		if (query.state) {
 			const address = returnAddressOf(settings, query.state);
 			if (!address) return sendBadLink(reply, 'Vuelve a la app e intenta de nuevo.');

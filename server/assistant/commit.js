@@ -47,9 +47,9 @@ const consentColumns = (tx, { dialogue, notice, message }) => ({
 	}),
 });
 
-function savePatient(tx, s, { patientId, professionalId, conversationId }, decision) {
-	const patient = { id: patientId, name: s.patient.name, professionalId, conversationId };
-	const consent = decision.consent && consentColumns(tx, s);
+function savePatient(tx, situation, { patientId, professionalId, conversationId }, decision) {
+	const patient = { id: patientId, name: situation.patient.name, professionalId, conversationId };
+	const consent = decision.consent && consentColumns(tx, situation);
 	return updatePatient(tx, patient, { ...decision.patient, ...consent });
 }
 
@@ -68,22 +68,23 @@ const saveDialogue = compiledOnce((db, { id, ...changes }) =>
 );
 
 /** Writes down a finished decision. */
-export async function commitDecision(tx, s, thread, decision, { hasOtherPractices }) {
+export async function commitDecision(tx, situation, thread, decision, { hasOtherPractices }) {
 	const { conversationId } = thread;
-	const dialogue = { ...s.dialogue, ...decision.dialogue };
+	const dialogue = { ...situation.dialogue, ...decision.dialogue };
 	// A question counts as asked from the moment that its message is queued.
 	if (decision.reply && decision.dialogue?.askedAt) dialogue.askedAt = tx.now.getTime();
 	await saveDialogue(tx.db, {
 		id: conversationId,
 		dialogue: JSON.stringify(dialogue),
-		phoneNumberId: s.message.phoneNumberId,
+		phoneNumberId: situation.message.phoneNumberId,
 	});
-	await savePatient(tx, s, thread, decision);
+	await savePatient(tx, situation, thread, decision);
 	if (decision.flag !== undefined) await setFlag(tx, thread, decision.flag);
 	if (decision.handoff) await openHandoff(tx, thread, decision.handoff);
-	if (decision.alert) await raiseAlert(tx, s.practice.id, decision.alert, { conversationId });
+	if (decision.alert)
+		await raiseAlert(tx, situation.practice.id, decision.alert, { conversationId });
 	if (!decision.reply) return;
-	for (const content of replyContents(s.practice, decision, hasOtherPractices)) {
+	for (const content of replyContents(situation.practice, decision, hasOtherPractices)) {
 		await postMessage(tx, thread, { purpose: 'reply', content, ...decision.posting });
 	}
 }

@@ -1,4 +1,4 @@
-import { loadPractice, practicesWithCodes } from '#server/accounts/practice';
+import { loadPractice, practicesWithCodes } from '#server/practice';
 import { readWithoutContext } from './reading.js';
 import {
 	possibleCodes,

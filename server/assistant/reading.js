@@ -1,7 +1,7 @@
 // The reader speaks in wall-clock times; the dialogue, in instants.
 import { NAME_LENGTH } from '#schemas/patient';
 import { oneLine } from '#schemas/text';
-import { fromWallClock, toWallClock } from '#server/scheduling/zone';
+import { fromWallClock, toWallClock } from '#server/zone';
 import { understand } from './understanding/understand.js';
 
 const PARTICLES = /^(de|del|la|las|los|y)$/;

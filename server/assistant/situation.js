@@ -1,7 +1,7 @@
-import { reasonNotLive } from '#server/accounts/practice';
 import { later, MINUTE } from '#server/clock';
 import { mayReplyAutomatically } from '#server/outbox/pace';
 import { patientNoticeUrl } from '#server/pages/patient-notice';
+import { reasonNotLive } from '#server/practice';
 import { expectedBy, openQuestion } from './dialogue/state.js';
 import { read } from './reading.js';
 

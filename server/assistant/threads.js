@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { LIVE_STATUSES } from '#schemas/appointment';
-import { selectPractices } from '#server/accounts/practice';
 import { compiledOnce } from '#server/db/compiled';
+import { selectPractices } from '#server/practice';
 
 const milliseconds = (instant) => sql`extract(epoch from ${sql.raw(instant)}) * 1000`;
 

@@ -32,12 +32,15 @@ const takeMessage = compiledOnce((db, { id }) =>
 );
 
 /** Decides, going to Google as often as that needs. What is left of the action needs a commit. */
-async function deliberate(core, s) {
-	let decision = s.message.failures < FAILURES_BEFORE_HANDOFF ? decide(s) : handOff(s, 'unclear');
+async function deliberate(core, situation) {
+	let decision =
+		situation.message.failures < FAILURES_BEFORE_HANDOFF
+			? decide(situation)
+			: handOff(situation, 'unclear');
 	while (needsCalendar(decision.action)) {
-		const result = await askCalendar(core, s, decision.action);
+		const result = await askCalendar(core, situation, decision.action);
 		if (result.hold) return { ...decision, action: { ...decision.action, hold: result.hold } };
-		decision = resume(s, decision, result);
+		decision = resume(situation, decision, result);
 	}
 	return decision;
 }
@@ -59,20 +62,20 @@ async function takeTurn(core, inbound) {
 
 	const known = threads.find(({ professionalId }) => professionalId === practice.id);
 	const message = { ...inbound, ...words };
-	const s = await buildSituation(core, { now, practice, message, thread: known, threads });
-	const decision = await deliberate(core, s);
+	const situation = await buildSituation(core, { now, practice, message, thread: known, threads });
+	const decision = await deliberate(core, situation);
 
 	await commit(async (tx) => {
 		const [taken] = await takeMessage(tx.db, { id: inbound.id });
 		if (!taken) return;
 		const { action } = decision;
 		const finished = action
-			? resume(s, decision, { appointment: await changeAppointment(tx, practice, action) })
+			? resume(situation, decision, { appointment: await changeAppointment(tx, practice, action) })
 			: decision;
 		const thread = known ?? (await startThread(tx, practice.id, inbound));
 		await recordInbound(tx, thread, inbound);
 		const hasOtherPractices = threads.some((other) => other !== known);
-		await commitDecision(tx, s, thread, finished, { hasOtherPractices });
+		await commitDecision(tx, situation, thread, finished, { hasOtherPractices });
 	});
 }
 

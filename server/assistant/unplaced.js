@@ -2,7 +2,7 @@
 import { DAY, later } from '#server/clock';
 import { mayReplyAutomatically } from '#server/outbox/pace';
 import { postMessage } from '#server/outbox/post';
-import { forgetLater } from '#server/patients/persons';
+import { forgetLater } from '#server/persons/persons';
 import { isGesture } from './dialogue/decide.js';
 import { readWithoutContext } from './reading.js';
 import { emergency } from './replies/safety.js';

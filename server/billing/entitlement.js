@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { PRODUCTS, TRIAL_DAYS } from '#schemas/billing';
-import { isEntitled, loadPractice } from '#server/accounts/practice';
 import { DAY, later } from '#server/clock';
 import { lock } from '#server/db/transaction';
 import { found, Refusal } from '#server/http/refusal';
+import { isEntitled, loadPractice } from '#server/practice';
 
 export const entitlementSchema = z.object({
 	active: z.boolean(),

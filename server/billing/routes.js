@@ -1,6 +1,6 @@
 import { purchaseSchema } from '#schemas/billing';
-import { loadPractice } from '#server/accounts/practice';
 import { found } from '#server/http/refusal';
+import { loadPractice } from '#server/practice';
 import { describeEntitlement, entitlementSchema, purchase } from './entitlement.js';
 
 export async function billingRoutes(app, { core }) {

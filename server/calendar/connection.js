@@ -1,6 +1,6 @@
+import { lockAgenda } from '#server/agenda/lock';
+import { futureAppointments } from '#server/agenda/queries';
 import { raiseAlert } from '#server/alerts/raise';
-import { lockAgenda } from '#server/scheduling/agenda-lock';
-import { futureAppointments } from '#server/scheduling/appointment-queries';
 import { GoogleError } from '#server/services/google/errors';
 import { newEventId } from './events.js';
 import { addCalendarTasks } from './tasks.js';
@@ -32,6 +32,10 @@ export async function withCalendar(core, practice, work) {
 		throw error;
 	}
 }
+
+/** A failure throws: an unreadable calendar is never a free one. */
+export const readCalendar = (core, practice, range) =>
+	withCalendar(core, practice, (calendar) => calendar.listBusy(range));
 
 /** Gives the appointments ahead new events in another Google account, and tells nobody. */
 async function carryOverEvents(tx, professionalId, googleSub) {

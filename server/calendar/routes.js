@@ -1,13 +1,12 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
-import { loadPractice } from '#server/accounts/practice';
 import { DAY, SECOND } from '#server/clock';
 import * as answers from '#server/http/answers';
 import { inOrder, instantQuery } from '#server/http/instants';
 import { Refusal } from '#server/http/refusal';
-import { readCalendar } from '#server/scheduling/busy-time';
-import { toZonedIso } from '#server/scheduling/zone';
-import { requestSync } from './connection.js';
+import { loadPractice } from '#server/practice';
+import { toZonedIso } from '#server/zone';
+import { readCalendar, requestSync } from './connection.js';
 import { WATCH_PATH, watcherOf } from './watch.js';
 
 const LONGEST_RANGE_DAYS = 62;

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
+import { selectAppointments } from '#server/agenda/queries';
 import { backoff, later, MINUTE, SECOND } from '#server/clock';
-import { selectAppointments } from '#server/scheduling/appointment-queries';
 import { GoogleError } from '#server/services/google/errors';
 import { withCalendar } from './connection.js';
 import { eventFor } from './events.js';

@@ -1,7 +1,7 @@
 import { compiledOnce } from '#server/db/compiled';
 import { noWait } from '#server/db/no-wait';
 import { applyStatus } from '#server/outbox/statuses';
-import { changeIdentity, notePersonWrote } from '#server/patients/persons';
+import { changeIdentity, notePersonWrote } from '#server/persons/persons';
 
 const remember = compiledOnce((db, values) =>
 	db

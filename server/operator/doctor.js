@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { MINUTE, SECOND } from '#server/clock';
 import { randomToken } from '#server/keys';
+import { CALLBACK_PATH } from '#server/services/google/client';
 import { phoneKey } from '#server/services/whatsapp/phone';
 import { TEMPLATES } from '#server/services/whatsapp/templates';
 
@@ -88,7 +89,7 @@ async function checkTemplates({ whatsapp }) {
 
 /** Google checks the client before the code, so a made-up code tells whether the client is right. */
 async function checkGoogle({ google, settings, kind }) {
-	const redirect = `${settings.publicUrl}/oauth/google/callback`;
+	const redirect = settings.publicUrl + CALLBACK_PATH;
 	const error = await google
 		.exchangeCode({ code: 'doctor', codeVerifier: randomToken() })
 		.catch((refusal) => refusal);

@@ -1,9 +1,9 @@
 // What a send that fails, or may not be made, does to its outbox row, its message and its reminder.
-import { loadPractice } from '#server/accounts/practice';
 import { raiseAlert } from '#server/alerts/raise';
 import { DAY, later } from '#server/clock';
 import { setFlag } from '#server/conversations/attention';
 import { failMessage } from '#server/conversations/messages';
+import { loadPractice } from '#server/practice';
 import { practiceMessage } from '#server/wording/appointment-messages';
 import { changeRow } from './change-row.js';
 import { postMessage } from './post.js';

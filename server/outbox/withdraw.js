@@ -1,4 +1,4 @@
-import { forgetStrangers } from '#server/patients/persons';
+import { forgetStrangers } from '#server/persons/persons';
 
 /** Takes rows out of the outbox. One that never left is taken out of its thread too. */
 export async function withdraw(tx, narrow) {

@@ -1,5 +1,5 @@
 import { isLinkCode } from '#schemas/link-code';
-import { practicesWithCodes } from '#server/accounts/practice';
+import { practicesWithCodes } from '#server/practice';
 import { sendBadLink, sendPage } from './layout.js';
 import { patientNotice } from './patient-notice.js';
 import { privacyNotice } from './privacy-notice.js';

@@ -1,11 +1,11 @@
 import { LIVE_STATUSES } from '#schemas/appointment';
+import { lockAgenda } from '#server/agenda/lock';
 import { addCalendarTasks } from '#server/calendar/tasks';
 import { later } from '#server/clock';
 import { postMessage } from '#server/outbox/post';
-import { lockAgenda } from '#server/scheduling/agenda-lock';
+import { forgetStrangers } from '#server/persons/persons';
 import { STRAGGLER_WAIT } from '#server/scheduling/holds';
 import { appointmentMessage } from '#server/wording/appointment-messages';
-import { forgetStrangers } from './persons.js';
 
 /**
  * Erases a patient now. What outlives this transaction is a keyed hash with two dates, the ids of

@@ -1,12 +1,8 @@
 import { sql } from 'kysely';
+import { futureAppointments, presentAppointment, selectAppointments } from '#server/agenda/queries';
 import { addCalendarTasks } from '#server/calendar/tasks';
 import { presentMessage, selectMessages } from '#server/conversations/messages';
 import { reminderLog } from '#server/reminders/log';
-import {
-	futureAppointments,
-	presentAppointment,
-	selectAppointments,
-} from '#server/scheduling/appointment-queries';
 import { phoneKey } from '#server/services/whatsapp/phone';
 import { foldName, nameColumns } from './names.js';
 

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { patientChangesSchema } from '#schemas/patient';
 import { lineOfText } from '#schemas/text';
-import { loadPractice } from '#server/accounts/practice';
+import { countFutureAppointments } from '#server/agenda/queries';
 import * as answers from '#server/http/answers';
 import { idParams, pageQuery, readPage } from '#server/http/paging';
 import { found, Refusal } from '#server/http/refusal';
-import { countFutureAppointments } from '#server/scheduling/appointment-queries';
+import { loadPractice } from '#server/practice';
 import { erasePatient } from './erasure.js';
 import {
 	exportPatient,

@@ -1,7 +1,7 @@
-import { isEntitled } from '#server/accounts/practice';
 import { findRecipient } from '#server/conversations/recipient';
 import { postMessage } from '#server/outbox/post';
 import { withdrawMessagesAbout } from '#server/outbox/withdraw';
+import { isEntitled } from '#server/practice';
 import { appointmentMessage } from '#server/wording/appointment-messages';
 import { skipReminders } from './plan.js';
 

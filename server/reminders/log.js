@@ -1,4 +1,4 @@
-import { toZonedIso } from '#server/scheduling/zone';
+import { toZonedIso } from '#server/zone';
 
 export async function reminderLog(db, { timezone }, appointmentId) {
 	const jobs = await db

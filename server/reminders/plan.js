@@ -1,6 +1,6 @@
+import { lockAgenda } from '#server/agenda/lock';
+import { futureAppointments } from '#server/agenda/queries';
 import { HOUR, later } from '#server/clock';
-import { lockAgenda } from '#server/scheduling/agenda-lock';
-import { futureAppointments } from '#server/scheduling/appointment-queries';
 
 const ROWS_PER_INSERT = 2000;
 

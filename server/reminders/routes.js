@@ -1,6 +1,6 @@
 import { reminderSettingsSchema } from '#schemas/reminders';
-import { loadPractice } from '#server/accounts/practice';
 import * as answers from '#server/http/answers';
+import { loadPractice } from '#server/practice';
 import { changeOffsets } from './plan.js';
 
 const SCHEMAS = {

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { bookingSchema, moveSchema, outcomeSchema } from '#schemas/appointment';
-import { loadPractice } from '#server/accounts/practice';
+import { presentAppointment, selectAppointments } from '#server/agenda/queries';
+import { findRecipient } from '#server/conversations/recipient';
 import * as answers from '#server/http/answers';
 import { inOrder, instantQuery } from '#server/http/instants';
 import { idParams, pageQuery, readPage } from '#server/http/paging';
-import { findRecipient } from '#server/conversations/recipient';
+import { loadPractice } from '#server/practice';
 import { reminderLog } from '#server/reminders/log';
-import { presentAppointment, selectAppointments } from './appointment-queries.js';
 import * as changes from './professional-changes.js';
 
 const listQuery = pageQuery

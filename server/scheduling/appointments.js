@@ -2,12 +2,12 @@
 // answered in the chat), 'professional' (the patient is told now) or 'calendar' (told shortly).
 import { sql } from 'kysely';
 import { LIVE_STATUSES } from '#schemas/appointment';
+import { lockAgenda } from '#server/agenda/lock';
 import { raiseAlert } from '#server/alerts/raise';
 import { addCalendarTasks } from '#server/calendar/tasks';
 import { HOUR } from '#server/clock';
 import { withdrawMessagesAbout } from '#server/outbox/withdraw';
 import { planReminders, skipReminders } from '#server/reminders/plan';
-import { lockAgenda } from './agenda-lock.js';
 import { findByRequest, releaseHold } from './holds.js';
 import { NO_NOTICE_PENDING, notifyPatient, postponedNotice } from './notices.js';
 

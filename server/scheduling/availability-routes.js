@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { AVAILABILITY_LIMITS, availabilitySchema } from '#schemas/availability';
-import { loadPractice } from '#server/accounts/practice';
 import { DAY, MINUTE } from '#server/clock';
 import * as answers from '#server/http/answers';
+import { loadPractice } from '#server/practice';
+import { toInstant, toZonedIso } from '#server/zone';
 import { findFreeSlots } from './busy-time.js';
 import { chooseOffer } from './offer.js';
 import { conflict, findAppointment } from './professional-changes.js';
-import { toInstant, toZonedIso } from './zone.js';
 
 const slotsQuery = z.object({
 	date: z.iso.date('Escribe la fecha como AAAA-MM-DD.').regex(/^2[01]/, 'El año no es válido.'),

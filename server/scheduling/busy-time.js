@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
 import { LIVE_STATUSES } from '#schemas/appointment';
-import { withCalendar } from '#server/calendar/connection';
+import { readCalendar } from '#server/calendar/connection';
 import { DAY, MINUTE } from '#server/clock';
 import { compiledOnce } from '#server/db/compiled';
+import { localMidnight, toInstant } from '#server/zone';
 import { bookableRange, freeSlots } from './slots.js';
-import { localMidnight, toInstant } from './zone.js';
 
 /** Whole local days and their buffers, since a morning's event shifts the slots that follow it. */
 export function daysAround({ timezone, bufferMinutes }, { from, to }) {
@@ -14,10 +14,6 @@ export function daysAround({ timezone, bufferMinutes }, { from, to }) {
 		to: toInstant(timezone, localMidnight(timezone, to) + DAY) + buffer,
 	};
 }
-
-/** A failure throws: an unreadable calendar is never a free one. */
-export const readCalendar = (core, practice, range) =>
-	withCalendar(core, practice, (calendar) => calendar.listBusy(range));
 
 const ownBusyTime = compiledOnce(
 	(_, { professionalId, from, to, movingId }) => sql`

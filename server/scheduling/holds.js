@@ -1,12 +1,12 @@
 // No transaction stays open across a call to Google. So a booking or a move first commits a hold on
 // its time, then writes the event, and only then becomes an appointment (see appointments.js).
 import { randomUUID } from 'node:crypto';
-import { withCalendar } from '#server/calendar/connection';
+import { lockAgenda } from '#server/agenda/lock';
+import { readCalendar, withCalendar } from '#server/calendar/connection';
 import { eventFor, newEventId } from '#server/calendar/events';
 import { addCalendarTasks } from '#server/calendar/tasks';
 import { later, MINUTE } from '#server/clock';
-import { lockAgenda } from './agenda-lock.js';
-import { busyTime, daysAround, readCalendar } from './busy-time.js';
+import { busyTime, daysAround } from './busy-time.js';
 import { slotProblem } from './slots.js';
 
 const HOLD_LIFETIME = 3 * MINUTE;

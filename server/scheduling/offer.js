@@ -1,6 +1,6 @@
 // Pure: which few of the free slots a patient is shown.
 import { DAY, HOUR } from '#server/clock';
-import { toLocal } from './zone.js';
+import { toLocal } from '#server/zone';
 
 const OFFER_SIZE = 5;
 // Where the Mexican working day breaks for lunch.

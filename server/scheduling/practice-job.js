@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
 import pLimit from 'p-limit';
-import { loadPractice } from '#server/accounts/practice';
+import { lockAgenda } from '#server/agenda/lock';
 import { runCalendarTasks } from '#server/calendar/task-runner';
-import { syncCalendar } from '#server/calendar/sync';
+import { loadPractice } from '#server/practice';
 import { sendDueReminders } from '#server/reminders/due';
-import { lockAgenda } from './agenda-lock.js';
+import { syncCalendar } from './calendar-sync.js';
 import { releaseStaleHolds } from './holds.js';
 import { sendDueNotices } from './notices.js';
 

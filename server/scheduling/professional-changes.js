@@ -1,11 +1,11 @@
 // What the professional does to the agenda from the app, with a reason for each refusal.
 import { randomUUID } from 'node:crypto';
 import { LIVE_STATUSES } from '#schemas/appointment';
-import { reasonNotLive } from '#server/accounts/practice';
+import { lockAgenda } from '#server/agenda/lock';
+import { selectAppointments } from '#server/agenda/queries';
 import { found, Refusal } from '#server/http/refusal';
+import { reasonNotLive } from '#server/practice';
 import { cancelAppointment, completeHold, recordOutcome } from './appointments.js';
-import { selectAppointments } from './appointment-queries.js';
-import { lockAgenda } from './agenda-lock.js';
 import { secureTime } from './holds.js';
 
 const CONFLICTS = {

@@ -1,7 +1,7 @@
 // Pure. `rules` is a practice's timezone and availability; instants are epoch milliseconds.
 import { minutesOfDay } from '#schemas/availability';
 import { DAY, HOUR, MINUTE } from '#server/clock';
-import { localMidnight, toInstant } from './zone.js';
+import { localMidnight, toInstant } from '#server/zone';
 
 const WEEKDAY_OF_EPOCH = 4;
 

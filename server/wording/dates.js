@@ -1,6 +1,6 @@
 import { es } from 'date-fns/locale/es';
 import { WEEKDAY_NAMES } from '#schemas/availability';
-import { toLocal } from '#server/scheduling/zone';
+import { toLocal } from '#server/zone';
 
 const localDate = (timezone, instant) => new Date(toLocal(timezone, instant));
 

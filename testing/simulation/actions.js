@@ -2,7 +2,7 @@
 // practice's that lies ahead, if there is one. None expects success: the ledger judges the result.
 import { connectCalendar } from '#sandbox/practice-setup';
 import { DAY, HOUR, MINUTE } from '#server/clock';
-import { localMidnight, toInstant } from '#server/scheduling/zone';
+import { localMidnight, toInstant } from '#server/zone';
 import { answerTo, OPENINGS } from '../chatter.js';
 import { CLOSES_AT, OPENS_AT } from './cast.js';
 

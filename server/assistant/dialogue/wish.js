@@ -2,7 +2,7 @@
 // It may also be relative to an appointment: `sameDay`, `sameHour`, or a `shift`, earlier or later.
 // `hours` keeps a part of the day that was asked for by itself, for whichever day is named next.
 import { DAY, MINUTE } from '#server/clock';
-import { localMidnight, toInstant, toLocal } from '#server/scheduling/zone';
+import { localMidnight, toInstant, toLocal } from '#server/zone';
 
 export function wishForDayOf(timezone, instant) {
 	const midnight = localMidnight(timezone, instant);

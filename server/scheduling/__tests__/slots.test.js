@@ -3,9 +3,9 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { minutesOfDay } from '#schemas/availability';
 import { DAY, HOUR, MINUTE } from '#server/clock';
+import { fromWallClock, toWallClock, toZonedIso } from '#server/zone';
 import { chooseOffer } from '../offer.js';
 import { freeSlots, slotProblem } from '../slots.js';
-import { fromWallClock, toWallClock, toZonedIso } from '../zone.js';
 
 const CDMX = 'America/Mexico_City';
 const at = (time, timezone = CDMX) => fromWallClock(timezone, time);

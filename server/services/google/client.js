@@ -5,6 +5,9 @@ import { endpointsAt } from './endpoints.js';
 import { createOAuth } from './oauth.js';
 import { createSession } from './session.js';
 
+/** Where Google sends the browser back to, under our public address. */
+export const CALLBACK_PATH = '/oauth/google/callback';
+
 /** Sign-in, consent and calendars. A `baseUrl` replaces all of Google's hosts with one origin. */
 export function createGoogle({ baseUrl, timeoutMs, clock, ...credentials }) {
 	const endpoints = endpointsAt(baseUrl);

@@ -2,12 +2,12 @@ import { sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import { z } from 'zod';
 import { replySchema } from '#schemas/message';
+import { resolveConversation } from '#server/conversations/attention';
+import { presentMessage, selectMessages } from '#server/conversations/messages';
 import * as answers from '#server/http/answers';
 import { idParams, pageQuery, readPage } from '#server/http/paging';
 import { found } from '#server/http/refusal';
 import { windowOpenUntil } from '#server/outbox/window';
-import { resolveConversation } from './attention.js';
-import { presentMessage, selectMessages } from './messages.js';
 import { retryMessage, sendProfessionalReply } from './professional-reply.js';
 
 const PREVIEW_LENGTH = 160;
@@ -77,7 +77,7 @@ const present = ({ personId, windowOpenedAt, ...conversation }, now) => ({
 	windowOpenUntil: windowOpenUntil(windowOpenedAt, now),
 });
 
-export async function conversationRoutes(app, { core }) {
+export async function inboxRoutes(app, { core }) {
 	const { db, clock } = core;
 
 	const findConversation = async ({ professionalId, params }) =>

@@ -1,13 +1,13 @@
 import { sql } from 'kysely';
 import { LIVE_STATUSES } from '#schemas/appointment';
+import { lockAgenda } from '#server/agenda/lock';
 import { raiseAlert } from '#server/alerts/raise';
+import { updateConnection, withCalendar } from '#server/calendar/connection';
+import { addCalendarTasks } from '#server/calendar/tasks';
+import { keepWatching } from '#server/calendar/watch';
 import { DAY, later, MINUTE } from '#server/clock';
-import { lockAgenda } from '#server/scheduling/agenda-lock';
-import { followCalendar } from '#server/scheduling/appointments';
 import { GoogleError } from '#server/services/google/errors';
-import { updateConnection, withCalendar } from './connection.js';
-import { addCalendarTasks } from './tasks.js';
-import { keepWatching } from './watch.js';
+import { followCalendar } from './appointments.js';
 
 // Jitter keeps practices from polling together; the longest wait stays under five minutes.
 const pollWait = () => (3 + Math.random() * 1.75) * MINUTE;

@@ -4,8 +4,8 @@ import Fastify, { LogController } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { requireSession } from '#server/accounts/sessions';
-import { ROUTES } from '#server/routes';
-import { answerError, refusalFor } from './errors.js';
+import { answerError, refusalFor } from '#server/http/errors';
+import { ROUTES } from './routes.js';
 
 const BODY_LIMIT = 64 * 1024;
 

@@ -1,5 +1,5 @@
 import { LIVE_STATUSES } from '#schemas/appointment';
-import { toZonedIso } from './zone.js';
+import { toZonedIso } from '#server/zone';
 
 /** The live appointments still ahead, of `{ professionalId }` or of `{ patientId }`. */
 export const futureAppointments = (db, owner, now) =>

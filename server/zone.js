@@ -1,6 +1,6 @@
 // A "local" time here is a wall-clock reading written as if it were UTC milliseconds, so that
 // no result depends on the process's own zone.
-import { DAY, MINUTE } from '#server/clock';
+import { DAY, MINUTE } from './clock.js';
 
 // Asking Intl is slow, and no zone changes its clocks twice within a span this long.
 const SPAN = 16 * DAY;

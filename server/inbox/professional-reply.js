@@ -1,11 +1,11 @@
 import { MESSAGE_LENGTH } from '#schemas/message';
-import { loadPractice } from '#server/accounts/practice';
+import { setFlag } from '#server/conversations/attention';
 import { lock } from '#server/db/transaction';
 import { Refusal } from '#server/http/refusal';
 import { postMessage, repostFailed } from '#server/outbox/post';
 import { windowOpenUntil } from '#server/outbox/window';
+import { loadPractice } from '#server/practice';
 import { signed } from '#server/wording/appointment-messages';
-import { setFlag } from './attention.js';
 
 function requireReachable({ noContact, windowOpenedAt }, now) {
 	if (noContact && !windowOpenUntil(windowOpenedAt, now)) {
