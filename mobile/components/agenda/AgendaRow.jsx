@@ -5,7 +5,7 @@ import { capitalized } from '@/lib/words';
 import { ShareLinkButton } from '../ShareLinkButton';
 import { EmptyState } from '../ui/EmptyState';
 import { Text } from '../ui/Text';
-import { AppointmentCard } from './AppointmentCard';
+import { AppointmentTile } from './AppointmentTile';
 
 const DayHeading = ({ row: { id: day }, today }) => (
 	<Text role="heading" aria-level={2} variant="label" className="pt-1">
@@ -21,7 +21,7 @@ const BusyTime = ({ row }) => (
 );
 
 const Appointment = ({ row: { appointment }, timezone }) => (
-	<AppointmentCard appointment={appointment} title={appointment.patientName} timezone={timezone} />
+	<AppointmentTile appointment={appointment} title={appointment.patientName} timezone={timezone} />
 );
 
 const NoAppointments = () => (

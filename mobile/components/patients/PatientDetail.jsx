@@ -6,7 +6,7 @@ import { useRecord } from '@/hooks/useRecord';
 import { dayName, dayOf } from '@/lib/days';
 import { capitalized } from '@/lib/words';
 import { refresh } from '@/sync/refresh';
-import { AppointmentCard } from '../agenda/AppointmentCard';
+import { AppointmentTile } from '../agenda/AppointmentTile';
 import { PagedList } from '../ui/PagedList';
 import { QueryState } from '../ui/QueryState';
 import { Screen } from '../ui/Screen';
@@ -42,7 +42,7 @@ export function PatientDetail({ id }) {
 				ListHeaderComponent={<PatientSummary patient={patient} timezone={timezone} />}
 				empty={<Text className="px-4 text-muted">Aún no tiene citas.</Text>}
 				renderItem={({ item }) => (
-					<AppointmentCard
+					<AppointmentTile
 						appointment={item}
 						title={capitalized(dayName(dayOf(item.start, timezone), today))}
 						timezone={timezone}

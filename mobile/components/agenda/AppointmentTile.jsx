@@ -10,7 +10,7 @@ import { StatusChip } from './StatusChip';
 const MODE_ICONS = { in_person: 'location-outline', online: 'videocam-outline' };
 
 /** An appointment in a list. `title` is its patient in the Agenda, and its day in a history. */
-export function AppointmentCard({
+export function AppointmentTile({
 	appointment: { id, start, end, mode, status },
 	title,
 	timezone,
