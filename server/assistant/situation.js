@@ -2,11 +2,14 @@ import { later, MINUTE } from '#server/clock';
 import { mayReplyAutomatically } from '#server/outbox/pace';
 import { patientNoticeUrl } from '#server/pages/patient-notice';
 import { reasonNotLive } from '#server/practice';
+import { fitsWindows } from '#server/scheduling/offer';
 import { expectedBy, openQuestion } from './dialogue/state.js';
+import { typedTap } from './dialogue/typed-buttons.js';
 import { read } from './reading.js';
 
 // WhatsApp stamps a message by its own clock, and may deliver it much later.
 const CLOCK_SLACK = MINUTE;
+const TAPPED = { intent: 'tap' };
 const SAYS_NOTHING_ELSE = ['thanks', 'greeting', 'other'];
 
 /**
@@ -25,9 +28,22 @@ function readAsAnswer(text, context) {
 }
 
 function readMessage(message, context, mayBeAnswer) {
-	if (message.tap) return { intent: 'tap' };
+	if (message.tap) return TAPPED;
 	if (!message.text.trim()) return { intent: 'other' };
 	return (mayBeAnswer ? readAsAnswer : read)(message.text, context);
+}
+
+/**
+ * "Me equivoqué, era la de las 11" seems to point at an appointment. If there is none at that time
+ * it names the slot that was meant, as it would under a list.
+ */
+function withMeantSlot(reading, text, context, appointments) {
+	const { intent, corrects, about, wish } = reading;
+	const offered = appointments.map(({ startAt }) => startAt);
+	if (intent !== 'book' || !corrects || !about || wish) return reading;
+	if (offered.some((start) => fitsWindows(about, start))) return reading;
+	const meant = read(text, { ...context, expecting: 'slot', offered }).wish;
+	return meant ? { ...reading, about: undefined, wish: meant } : reading;
 }
 
 async function nameGivenIn(db, messageId, context) {
@@ -61,6 +77,9 @@ export async function buildSituation(
 		expecting: expectedBy(question),
 		offered: dialogue.offered,
 	};
+	const literal = readMessage(message, context, mayBeAnswer);
+	const reading = withMeantSlot(literal, message.text, context, appointments);
+	const tap = typedTap({ ...question, reading, justReminded, dialogue });
 	const handoffOpen = Boolean(thread?.handoffReason);
 
 	return {
@@ -84,8 +103,8 @@ export async function buildSituation(
 			message.whichAskedAt,
 			latest((one) => one.dialogue.askedAt),
 		),
-		message,
-		reading: readMessage(message, context, mayBeAnswer),
+		message: tap ? { ...message, tap } : message,
+		reading: tap ? TAPPED : reading,
 		earlierName: dialogue.namedIn && (await nameGivenIn(db, dialogue.namedIn, context)),
 	};
 }

@@ -1,9 +1,9 @@
 // Answers to "¿Cancelo tu cita?", "¿Confirmas que asistirás?" and "¿Cuál cita?".
 import { fitsWindows } from '#server/scheduling/offer';
-import { kept } from '../replies/appointments.js';
+import { kept, ONE_AT_A_TIME } from '../replies/appointments.js';
 import { ACTIONS, askToCancel, cancel, confirm, findShown } from './appointments.js';
 import { tell } from './decision.js';
-import { staleButton } from './fallbacks.js';
+import { askAgain, staleButton } from './fallbacks.js';
 import { isYesOrNo } from './state.js';
 
 function yesOrNo({ message: { tap }, reading, asked, dialogue }) {
@@ -29,6 +29,8 @@ function yesOrNo({ message: { tap }, reading, asked, dialogue }) {
 export function answerAboutAppointment(situation) {
 	const { asked, dialogue, reading } = situation;
 	if (!(isYesOrNo(asked) || asked === 'which') || situation.crossed) return null;
+	if (reading.everyOne && !reading.keeps && situation.appointments.length > 1)
+		return askAgain(situation, ONE_AT_A_TIME);
 	const shown = (index) => findShown(situation, dialogue.about.ids[index], dialogue.offered[index]);
 
 	if (asked === 'which') {

@@ -5,7 +5,7 @@ import { modesOffered } from '../replies/facts.js';
 import { andThen, ask, leadWith, withoutQuestion } from './decision.js';
 import { handOff, staleButton } from './fallbacks.js';
 import { appointmentMovedBy, changesMode, goalUnderWay, newGoal, withMessage } from './goal.js';
-import { joinWishes, relativeTo, wishForDayOf, wishForTime } from './wish.js';
+import { joinWishes, relativeTo, wishForDayOf, wishForTime, withoutDay } from './wish.js';
 
 const MOST_BOOKED_ALONE = 6;
 
@@ -66,9 +66,18 @@ export function move(situation, appointment, earlier) {
 	return nextStep(situation, { ...goal, wish });
 }
 
-export function showOthers(situation, goal) {
-	const seen = [...goal.seen, ...(situation.asked === 'slot' ? situation.dialogue.offered : [])];
-	return book(situation, { ...goal, seen });
+const seenSoFar = ({ asked, dialogue }, goal) => [
+	...goal.seen,
+	...(asked === 'slot' ? dialogue.offered : []),
+];
+
+export const showOthers = (situation, goal) =>
+	book(situation, { ...goal, seen: seenSoFar(situation, goal) });
+
+/** "Otro día" drops the day that was asked for and keeps the part of the day. */
+export function showOtherDays(situation, goal) {
+	const wanted = withMessage(situation, { ...goal, wish: withoutDay(goal.wish) });
+	return nextStep(situation, { ...wanted, seen: seenSoFar(situation, goal) });
 }
 
 export const showAfresh = (situation, goal) =>

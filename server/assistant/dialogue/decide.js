@@ -1,6 +1,7 @@
 // This folder is pure: from a situation, which ../situation.js builds, to a decision (decision.js).
 import { DAY } from '#server/clock';
 import { emergency, NOT_RECEIVING } from '../replies/safety.js';
+import { onOwnAppointment } from './asides.js';
 import { andThen, leadWith, withoutQuestion, withoutRepeat } from './decision.js';
 import { handOff, tryLater } from './fallbacks.js';
 import { seekConsent, seekName } from './introduction.js';
@@ -34,7 +35,12 @@ function sayNotLive({ notLive, dialogue, now }) {
 	};
 }
 
+/** The reply about an online appointment holds the practice's link. */
+const hasLinkAskedFor = ({ reading, practice, appointments }) =>
+	reading.asksForLink && practice.videoLink && appointments.some(({ mode }) => mode === 'online');
+
 function converse(situation) {
+	if (hasLinkAskedFor(situation) && !situation.notLive) return onOwnAppointment(situation);
 	const reason =
 		situation.message.tap?.action === 'human'
 			? 'requested'

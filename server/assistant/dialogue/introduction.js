@@ -1,7 +1,14 @@
 // A new patient's first steps: consent, then their name. A day or mode given on the way is kept.
 import { openingLines } from '#schemas/greeting';
 import { DAY } from '#server/clock';
-import { farewell, nameQuestion, NO_HURRY, NOTED, thanksFor } from '../replies/general.js';
+import {
+	farewell,
+	nameQuestion,
+	NO_HURRY,
+	NOTED,
+	thanksFor,
+	TO_BE_SURE,
+} from '../replies/general.js';
 import { consentQuestion, contactNotice } from '../replies/privacy.js';
 import { book } from './booking.js';
 import { andThen, ask, leadWith, tell } from './decision.js';
@@ -73,7 +80,10 @@ export function seekConsent(situation) {
 			name ? takeName(situation, name) : askName(situation),
 		);
 	}
-	if (situation.asked === 'consent') return unanswered(situation, askConsent);
+	if (situation.asked === 'consent')
+		return situation.reading.place && !situation.crossed
+			? askConsent(situation, TO_BE_SURE)
+			: unanswered(situation, askConsent);
 	// Thanks after a refusal are a goodbye, not a wish to be asked again.
 	const takesLeave =
 		situation.reading.intent === 'thanks' && hasSeenNotice(situation) && !situation.message.hasCode;

@@ -1,5 +1,5 @@
 // What is said once a decision's action has been carried out.
-import { chooseOffer } from '#server/scheduling/offer';
+import { chooseOffer, onSameDays } from '#server/scheduling/offer';
 import { bookableRange } from '#server/scheduling/slots';
 import { appointmentMessage } from '#server/wording/appointment-messages';
 import { confirmed } from '../replies/appointments.js';
@@ -26,7 +26,10 @@ function afterOffer(situation, { goal, moving }, free) {
 	const others = free.filter((start) => start !== moving?.startAt || changesMode(goal, moving));
 	if (others.length === 0) return leadWith(replies.NO_SLOTS, handOff(situation, 'requested'));
 
-	const { fit, slots } = chooseOffer(others, { ...goal, timezone: practice.timezone });
+	const { timezone } = practice;
+	// To ask for another day is to turn down the whole of each day shown.
+	const seen = situation.reading.otherDay ? onSameDays(others, goal.seen, timezone) : goal.seen;
+	const { fit, slots } = chooseOffer(others, { wish: goal.wish, seen, timezone });
 	const lastStart = bookableRange(practice, situation.now).to;
 	const isBeyond = fit === 'nearest' && goal.wish.windows.every(({ from }) => from > lastStart);
 	const list = {
@@ -38,7 +41,7 @@ function afterOffer(situation, { goal, moving }, free) {
 	const reply = replies.slotQuestion(practice, goal, { ...list, purpose, fit });
 	const asking = ask(situation, 'slot', reply, {
 		offered: slots,
-		goal: fit === 'again' ? { ...goal, seen: [] } : goal,
+		goal: { ...goal, seen: fit === 'again' ? [] : seen },
 		// When repeated, the list must stand alone: with its purpose, and with no "No tengo lugar".
 		question: replies.slotQuestion(practice, goal, list),
 	});

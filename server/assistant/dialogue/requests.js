@@ -35,9 +35,12 @@ function meansToMove(situation) {
 }
 
 function onBook(situation) {
-	const { wish, mode } = situation.reading;
+	const { wish, mode, corrects } = situation.reading;
 	// A time given in place of a yes or no is a wish to move that appointment.
 	if (wish && isYesOrNo(situation.asked)) return requestMove(situation);
+	// "No, era la del jueves" is still about cancelling.
+	if (situation.asked === 'cancel' && corrects && pointedAt(situation).length > 0)
+		return requestCancel(situation);
 	if (wish && situation.asked === 'which') return askAgain(situation);
 	const goal = goalUnderWay(situation);
 	if (goal) return book(situation, goal.moving && situation.message.hasCode ? null : goal);
@@ -104,9 +107,21 @@ function onEmoji(situation) {
 	return intent === 'other' || isYesOrNo(situation.asked) ? askAgain(situation) : {};
 }
 
+// A reminder's buttons, in their order. Typed, its "Cancelar" is asked back.
+const REMINDER_BUTTONS = [requestConfirm, requestMove, requestCancel];
+
+/** The decision, if a bare "1" or "la segunda" is about a reminder or a cancellation. */
+function onPlace(situation) {
+	if (situation.asked === 'cancel') return askAgain(situation, !situation.crossed && TO_BE_SURE);
+	const press = situation.justReminded && REMINDER_BUTTONS[situation.reading.place - 1];
+	return press && press({ ...situation, reading: { intent: 'choose' } });
+}
+
 function onText(situation) {
 	const { intent, wish, anyChoice, emojiOnly } = situation.reading;
 	if (emojiOnly) return onEmoji(situation);
+	const pressed = situation.reading.place <= REMINDER_BUTTONS.length && onPlace(situation);
+	if (pressed) return pressed;
 	if (statesMode(situation) || (wish && MAY_CARRY_A_WISH.includes(intent)))
 		return onBook(situation);
 	if (situation.asked === 'mode' && anyChoice)

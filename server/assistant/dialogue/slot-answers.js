@@ -1,7 +1,7 @@
 // Typed answers to a list of slots.
 import { WHICH_SLOT } from '../replies/booking.js';
 import { TO_BE_SURE } from '../replies/general.js';
-import { book, showDay, showOthers, showSlot, take } from './booking.js';
+import { book, showDay, showOtherDays, showOthers, showSlot, take } from './booking.js';
 import { askAgain } from './fallbacks.js';
 
 function afterChoice(situation) {
@@ -24,6 +24,11 @@ function afterAgreement(situation) {
 		: take(situation, goal, offered[0]);
 }
 
+const asksForOtherDay = ({ lapsedOffer, reading: { intent, otherDay, wish, keeps, waits } }) =>
+	otherDay &&
+	['more_options', 'book'].includes(intent) &&
+	!(lapsedOffer || wish?.namesDay || keeps || waits);
+
 /** The decision, if this message answers the list of slots. */
 export function answerAboutSlots(situation) {
 	if (!(situation.asked === 'slot' || situation.lapsedOffer) || situation.crossed) return null;
@@ -31,6 +36,7 @@ export function answerAboutSlots(situation) {
 	const { goal, offered, putOff } = situation.dialogue;
 	if (wish?.sameHour && situation.appointments.length > 0) return book(situation, goal);
 	if (intent === 'choose') return afterChoice(situation);
+	if (asksForOtherDay(situation)) return showOtherDays(situation, goal);
 	if (situation.lapsedOffer || wish || keeps) return null;
 	if (anyChoice) return showSlot(situation, goal, offered[0]);
 	if (hedged || waits) return null;

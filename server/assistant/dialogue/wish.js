@@ -31,6 +31,11 @@ const intersect = (some, others) =>
 
 const hoursOnAnyDay = (wish) => (wish.namesHour && !wish.namesDay ? wish.windows : wish.hours);
 
+export function withoutDay(wish) {
+	const windows = wish && hoursOnAnyDay(wish);
+	return windows ? { windows, namesHour: true } : null;
+}
+
 /** "El martes" and then "en la tarde" is Tuesday afternoon, in either order. */
 export function joinWishes(timezone, earlier, latest) {
 	if (!earlier || !latest) return latest ?? earlier;

@@ -5,6 +5,7 @@ import { BOOK, buttons, timeChoices } from './options.js';
 
 export const NOT_THAT_DAY = 'No tienes cita en esa fecha u hora.';
 export const NOTHING_TO_MOVE = 'No tienes citas próximas, pero puedo agendarte una.';
+export const ONE_AT_A_TIME = 'Vamos una por una; al terminar la primera, pídeme la siguiente.';
 
 const when = (practice, appointment) => whenOf(practice.timezone, appointment.startAt);
 

@@ -6,12 +6,15 @@ import { hoursOf } from './time/hour-spans.js';
 import { timeOf } from './time/hours.js';
 import { isAlternative, ofKind } from './time/select.js';
 
+const numberIn = (words) =>
+	lookUp('ordinalTable', words) ?? words.find(({ value }) => value !== undefined)?.value;
+
 function placeIn(words, count) {
 	if (has('nextToLast', words)) return count - 1;
 	if (has('lastOne', words)) return count;
 	if (has('middleOne', words)) return count % 2 ? (count + 1) / 2 : undefined;
 	if (has('earliestOne', words)) return 1;
-	return lookUp('ordinalTable', words) ?? words.find(({ value }) => value !== undefined)?.value;
+	return numberIn(words);
 }
 
 /** The places in the list that the message names and does not take back. */
@@ -21,6 +24,13 @@ function placesNamed(tokens) {
 		(span, index) => index > 0 && has('correction', tokens.slice(spans[index - 1].end, span.start)),
 	);
 	return spans.slice(Math.max(0, corrected)).map(({ start, end }) => tokens.slice(start, end));
+}
+
+/** The place, counted from the first, that a message such as "2" or "la primera" consists of. */
+export function readLonePlace(tokens) {
+	const spans = scan('place', tokens);
+	if (spans.length !== 1 || !consistsOf(['place', 'besidePlace'], tokens)) return undefined;
+	return numberIn(tokens.slice(spans[0].start, spans[0].end));
 }
 
 function fitsHour(one, time) {

@@ -17,6 +17,12 @@ function asksOnlyAboutPractice({ time, cues, topics }, scheduling) {
 	return !scheduling || (scheduling === 'book' && !time.wanted.length);
 }
 
+/** "¿Puedo llevar a mi esposa?", but not "¿puedo llevar a mi hijo el martes?". */
+const asksAboutVisit = ({ tokens, time, cues }) =>
+	!time.mentions.length &&
+	!(cues.booksOutright || cues.cancels || cues.moves || cues.misses) &&
+	has('aboutTheVisit', tokens);
+
 function unprompted(message) {
 	const { tokens, time, cues, mode } = message;
 	const scheduling = schedulingIntent(cues, time);
@@ -52,7 +58,8 @@ export function readIntent(message) {
 	if (privacy) return { intent: privacy };
 	if (has('complaining', without('notComplaining', tokens))) return { intent: 'complaint' };
 	if (has('offTopic', tokens) && !has('visit', tokens)) return { intent: 'other' };
-	if (has('askingForPerson', tokens)) return { intent: 'human', isCertain: true };
+	if (has('askingForPerson', tokens) || message.asksForLink || asksAboutVisit(message))
+		return { intent: 'human', isCertain: true };
 	if (has('needingPerson', without('notNeedingPerson', tokens))) return { intent: 'human' };
 	return readAnswer(message) ?? unprompted(message);
 }

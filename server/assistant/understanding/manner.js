@@ -1,4 +1,4 @@
-import { has } from './text/phrases.js';
+import { consistsOf, has } from './text/phrases.js';
 
 /** What the patient's wording says about the course of the conversation. */
 export function readManner(tokens, cues, { wanted }) {
@@ -9,6 +9,8 @@ export function readManner(tokens, cues, { wanted }) {
 		hedged: has('hedging', tokens) && !has('deciding', tokens),
 		anyChoice: has('anySlot', tokens),
 		another: !cues.moves && !cues.cancels && has('newAppointment', tokens),
+		otherDay: has('askingOtherDay', tokens),
+		everyOne: has('everyOne', tokens) && consistsOf(['everyOne', 'besideEveryOne'], tokens),
 		corrects: has('takingBack', tokens),
 	};
 }

@@ -1,5 +1,5 @@
 import { askedIn } from './text/clauses.js';
-import { has, without } from './text/phrases.js';
+import { consistsOf, has, without } from './text/phrases.js';
 
 const TOPIC_LISTS = {
 	address: 'askingAddress',
@@ -27,3 +27,7 @@ export function readTopics(tokens) {
 		(has('online', asked) || has('inPerson', asked)) && !has('bookingOutright', asked);
 	return asksMode && !topics.length ? ['modes'] : topics;
 }
+
+/** True when the message asks for the video link and says nothing else. */
+export const asksForLink = (tokens) =>
+	has('videoLink', tokens) && consistsOf(['videoLink', 'besideLink', 'courtesy'], tokens);

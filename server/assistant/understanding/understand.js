@@ -1,9 +1,10 @@
+import { readLonePlace } from './choice.js';
 import { readEmoji } from './emoji.js';
 import { readIntent } from './intent.js';
 import { readKeyword } from './keyword.js';
 import { readManner } from './manner.js';
 import { readName } from './name.js';
-import { readMode, readTopics } from './practice.js';
+import { asksForLink, readMode, readTopics } from './practice.js';
 import { readPrivacy } from './privacy.js';
 import { readHealth } from './safety.js';
 import { readCues } from './scheduling.js';
@@ -45,6 +46,7 @@ export function understand({ text, now, expecting, offered }) {
 		...readPrivacy(tokens, expecting),
 		topics: readTopics(tokens),
 		mode: readMode(tokens),
+		asksForLink: asksForLink(tokens),
 		manner: readManner(tokens, cues, stated),
 	};
 	const health = readHealth(tokens);
@@ -65,6 +67,8 @@ export function understand({ text, now, expecting, offered }) {
 		topics: message.topics.length ? message.topics : undefined,
 		privacy: message.privacy,
 		asksForData: message.asksForData,
+		asksForLink: message.asksForLink,
+		place: readLonePlace(tokens),
 		keyword: readKeyword(everyToken),
 		...message.manner,
 	});

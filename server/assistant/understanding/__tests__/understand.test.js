@@ -259,3 +259,55 @@ describe('details beside the intent', () => {
 		assert.ok(covers(read('tiene lugar hoy? amaneció con ronchas').windows, '2027-01-11T16:00'));
 	});
 });
+
+describe('what the dialogue is told beside the intent', () => {
+	const assertField = (field, expected) => {
+		const found = Object.keys(expected).map((text) => [text, read(text)[field]]);
+		assert.deepEqual(Object.fromEntries(found), expected);
+	};
+
+	it('gives a place only when it is the whole message', () => {
+		assertField('place', {
+			'1️⃣': 1,
+			'la 2 porfa': 2,
+			'opción tres': 3,
+			'la primera no': undefined,
+			'a las 2': undefined,
+			'un segundo': undefined,
+		});
+	});
+
+	it('tells both appointments from two o’clock', () => {
+		assertField('everyOne', {
+			'sí, las 2': true,
+			'mejor cancela todas': true,
+			'no, a las dos': undefined,
+			'me duelen las dos': undefined,
+		});
+	});
+
+	it('tells a request for the video link from trouble with it', () => {
+		assertField('asksForLink', {
+			'no me ha llegado el enlace de zoom': true,
+			'cual es la liga para la sesión de hoy': true,
+			'el link no funciona': undefined,
+			'me manda link de pago': undefined,
+			'me falta una liga': undefined,
+		});
+	});
+});
+
+describe('questions about the visit', () => {
+	it('are for a person, unless they ask for an appointment', () => {
+		assertIntents(null, {
+			'¿Puedo llevar a mi esposa?': 'human',
+			'me puede acompañar mi hijo?': 'human',
+			'hay problema si llevo a mi perro': 'human',
+			'tengo que llevar algo?': 'human',
+			'hay que llegar antes?': 'human',
+			'puedo llevar a mi hijo el martes?': 'book',
+			'puedo llevar a mi hijo a consulta?': 'book',
+			'confirmo, voy con acompañante': 'confirm',
+		});
+	});
+});
