@@ -52,7 +52,10 @@ function forKysely(client) {
 	}
 
 	return {
-		release: (error) => client.release(error),
+		release(error) {
+			unreported = undefined;
+			client.release(error);
+		},
 		query(text, values) {
 			if (text === 'begin' || text.endsWith(NO_WAIT)) return sendAhead(text, values);
 			const result = run(client, text, values);
@@ -68,7 +71,9 @@ export function connectPostgres(connectionString, log) {
 	const pool = new pg.Pool({ ...options, max: 16, maxLifetimeSeconds: 60, pipeline: true });
 	const noteLostConnection = (err) => log.warn({ err }, 'database connection lost');
 	pool.on('error', noteLostConnection);
+	const wrappers = new WeakMap();
 	pool.on('connect', (client) => {
+		wrappers.set(client, forKysely(client));
 		// A client that is checked out between two queries has no other listener.
 		client.on('error', () => {});
 		client.query(PLANNER_SETTINGS).catch(noteLostConnection);
@@ -91,7 +96,7 @@ export function connectPostgres(connectionString, log) {
 
 	return {
 		backend: 'postgres',
-		pool: { connect: () => pool.connect().then(forKysely) },
+		pool: { connect: () => pool.connect().then((client) => wrappers.get(client)) },
 		listen,
 		async executeSql(text, values) {
 			const results = [await pool.query({ name: nameOf(text, values), text, values })].flat();
