@@ -2,8 +2,6 @@ import { MESSAGE_LENGTH } from '#schemas/message';
 import { raiseAlert } from '#server/alerts/raise';
 import { openHandoff, setFlag } from '#server/conversations/attention';
 import { recordMessage } from '#server/conversations/messages';
-import { compiledOnce } from '#server/db/compiled';
-import { noWait } from '#server/db/no-wait';
 import { postMessage } from '#server/outbox/post';
 import { losesOptions } from '#server/outbox/window';
 import { PATIENT_NOTICE_VERSION } from '#server/pages/patient-notice';
@@ -26,7 +24,8 @@ const KIND_LABELS = {
 	unsupported: 'Mensaje que no se puede mostrar',
 };
 
-export function recordInbound(tx, thread, { id, kind, text, waMessageId, receivedAt }) {
+function recordInbound(tx, thread, inbound, dialogue) {
+	const { id, kind, text, waMessageId, receivedAt, phoneNumberId } = inbound;
 	return recordMessage(tx, thread, {
 		id,
 		sender: 'patient',
@@ -34,6 +33,8 @@ export function recordInbound(tx, thread, { id, kind, text, waMessageId, receive
 		text: fit([KIND_LABELS[kind], text].filter(Boolean).join(': '), MESSAGE_LENGTH),
 		waMessageId,
 		createdAt: receivedAt,
+		phoneNumberId,
+		dialogue: JSON.stringify(dialogue),
 	});
 }
 
@@ -63,21 +64,19 @@ function replyContents(practice, { lead, reply: { fixed, ...reply } }, hasOtherP
 	return [{ text: named(lead) }, { ...reply, text: named(reply.text) }];
 }
 
-const saveDialogue = compiledOnce((db, { id, ...changes }) =>
-	db.updateTable('conversations').set(changes).where('id', '=', id).modifyEnd(noWait),
-);
-
-/** Writes down a finished decision. */
-export async function commitDecision(tx, situation, thread, decision, { hasOtherPractices }) {
+/** Writes down the `inbound` message as it was written, and the finished decision about it. */
+export async function commitDecision(
+	tx,
+	situation,
+	thread,
+	decision,
+	{ inbound, hasOtherPractices },
+) {
 	const { conversationId } = thread;
 	const dialogue = { ...situation.dialogue, ...decision.dialogue };
 	// A question counts as asked from the moment that its message is queued.
 	if (decision.reply && decision.dialogue?.askedAt) dialogue.askedAt = tx.now.getTime();
-	await saveDialogue(tx.db, {
-		id: conversationId,
-		dialogue: JSON.stringify(dialogue),
-		phoneNumberId: situation.message.phoneNumberId,
-	});
+	await recordInbound(tx, thread, inbound, dialogue);
 	await savePatient(tx, situation, thread, decision);
 	if (decision.flag !== undefined) await setFlag(tx, thread, decision.flag);
 	if (decision.handoff) await openHandoff(tx, thread, decision.handoff);

@@ -4,7 +4,7 @@ import { releaseHeld } from '#server/outbox/post';
 import { windowOpenUntil } from '#server/outbox/window';
 import { readTap } from '#server/wording/taps';
 import { askCalendar, changeAppointment, needsCalendar } from './actions.js';
-import { commitDecision, recordInbound } from './commit.js';
+import { commitDecision } from './commit.js';
 import { decide, resume } from './dialogue/decide.js';
 import { handOff } from './dialogue/fallbacks.js';
 import { findPractice } from './find-practice.js';
@@ -73,9 +73,8 @@ async function takeTurn(core, inbound) {
 			? resume(situation, decision, { appointment: await changeAppointment(tx, practice, action) })
 			: decision;
 		const thread = known ?? (await startThread(tx, practice.id, inbound));
-		await recordInbound(tx, thread, inbound);
 		const hasOtherPractices = threads.some((other) => other !== known);
-		await commitDecision(tx, situation, thread, finished, { hasOtherPractices });
+		await commitDecision(tx, situation, thread, finished, { inbound, hasOtherPractices });
 	});
 }
 

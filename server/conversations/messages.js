@@ -1,20 +1,24 @@
 import { compiledOnce } from '#server/db/compiled';
 import { noWait } from '#server/db/no-wait';
 
-const insertMessage = compiledOnce((db, { now, patientWroteAt, practiceWroteAt, ...message }) =>
-	db
-		.with('touched', (db) =>
-			db
-				.updateTable('conversations')
-				.set({ lastMessageAt: now, patientWroteAt, practiceWroteAt })
-				.where('id', '=', message.conversationId),
-		)
-		.insertInto('messages')
-		.values({ createdAt: now, ...message })
-		.modifyEnd(noWait),
+const insertMessage = compiledOnce(
+	(db, { now, patientWroteAt, practiceWroteAt, dialogue, phoneNumberId, ...message }) =>
+		db
+			.with('touched', (db) =>
+				db
+					.updateTable('conversations')
+					.set({ lastMessageAt: now, patientWroteAt, practiceWroteAt, dialogue, phoneNumberId })
+					.where('id', '=', message.conversationId),
+			)
+			.insertInto('messages')
+			.values({ createdAt: now, ...message })
+			.modifyEnd(noWait),
 );
 
-/** Adds a message to a thread, and moves the thread to the top of the Inbox. */
+/**
+ * Adds a message to a thread, and moves the thread to the top of the Inbox. A patient's message also
+ * gives the `phoneNumberId` that it came through, and the `dialogue` as it leaves it.
+ */
 export async function recordMessage(tx, { professionalId, conversationId }, message) {
 	const wroteAt = message.sender === 'patient' ? 'patientWroteAt' : 'practiceWroteAt';
 	await insertMessage(tx.db, { conversationId, now: tx.now, [wroteAt]: tx.now, ...message });

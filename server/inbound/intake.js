@@ -1,33 +1,44 @@
+import { sql } from 'kysely';
 import { compiledOnce } from '#server/db/compiled';
 import { noWait } from '#server/db/no-wait';
 import { applyStatus } from '#server/outbox/statuses';
-import { changeIdentity, notePersonWrote } from '#server/persons/persons';
+import { changeIdentity, columnsOf, meetPerson, reopenWindow } from '#server/persons/persons';
 
-const remember = compiledOnce((db, values) =>
+// WhatsApp delivers some webhooks twice, and the copies may race. Only the first adds a row.
+const markSeen = (db, { hash, now }) =>
 	db
 		.insertInto('seenMessages')
-		.values(values)
+		.values({ hash, seenAt: now })
 		.onConflict((conflict) => conflict.doNothing())
-		.returning('hash'),
-);
+		.returning('hash');
 
-/** WhatsApp delivers some webhooks twice, and the copies may race. */
-async function isFirstCopy(tx, keys, id) {
-	const added = await remember(tx.db, { hash: keys.hash('message id', id), seenAt: tx.now });
-	return added.length > 0;
-}
+const markSeenAndFindSender = compiledOnce((db, { hash, now, ...sender }) =>
+	db
+		.with('firstCopy', () => markSeen(db, { hash, now }))
+		.with('sender', () => reopenWindow(db, sender).where(sql`exists (select from first_copy)`))
+		.selectFrom('firstCopy')
+		.select(sql`(select id from sender)`.as('personId')),
+);
 
 const insertInbound = compiledOnce((db, values) =>
 	db.insertInto('inbound').values(values).modifyEnd(noWait),
 );
 
-async function storeMessage(tx, message) {
-	const { id: waMessageId, kind, text, tapId, quotedId } = message;
+async function storeMessage(tx, hash, message) {
+	const { id: waMessageId, kind, text, tapId, quotedId, phoneNumberId } = message;
 	const sentAt = new Date(Math.min(message.sentAt, tx.now));
-	const personId = await notePersonWrote(tx, { ...message, sentAt });
+	const sender = { ...columnsOf(message.sender), phoneNumberId, sentAt };
+	const [firstCopy] = await markSeenAndFindSender(tx.db, { hash, now: tx.now, ...sender });
+	if (!firstCopy) return;
+	const personId = firstCopy.personId ?? (await meetPerson(tx, sender));
 	const content = { waMessageId, kind, text, tapId, quotedId };
 	await insertInbound(tx.db, { personId, ...content, sentAt, receivedAt: tx.now });
 	tx.enqueue('turns', personId);
+}
+
+async function storeIdentityChange(tx, hash, change) {
+	const firstCopy = await markSeen(tx.db, { hash, now: tx.now }).executeTakeFirst();
+	if (firstCopy) await changeIdentity(tx, change);
 }
 
 /** Messages that one person sent together are stored together, before any of them is answered. */
@@ -51,13 +62,13 @@ export async function takeIn(core, { accountEvents, skipped, ...items }) {
 	const isOurs = ({ phoneNumberId }) => phoneNumberId === settings.whatsappPhoneNumberId;
 	const storeOnce = (group, store) =>
 		core.transact(async (tx) => {
-			for (const item of group) if (await isFirstCopy(tx, keys, item.id)) await store(tx, item);
+			for (const item of group) await store(tx, keys.hash('message id', item.id), item);
 		});
 
 	const steps = [
 		...items.identityChanges
 			.filter(isOurs)
-			.map((change) => () => storeOnce([change], changeIdentity)),
+			.map((change) => () => storeOnce([change], storeIdentityChange)),
 		...bySender(items.messages.filter(isOurs)).map((group) => () => storeOnce(group, storeMessage)),
 		...items.statuses.filter(isOurs).map((status) => () => applyStatus(core, status)),
 	];

@@ -1,12 +1,11 @@
 // A person is one WhatsApp user, known by phone, by user id, or by both.
 import { sql } from 'kysely';
 import { DAY, later } from '#server/clock';
-import { compiledOnce } from '#server/db/compiled';
 import { lock } from '#server/db/transaction';
 import { phoneKey } from '#server/services/whatsapp/phone';
 import { mergePersons } from './merge.js';
 
-const columnsOf = ({ waId, userId }) => ({
+export const columnsOf = ({ waId, userId }) => ({
 	...(waId && { phone: phoneKey(waId), waId }),
 	...(userId && { userId }),
 });
@@ -31,29 +30,27 @@ async function findAsOne(tx, identities) {
 	return person;
 }
 
-const reopenWindow = compiledOnce((db, { id, sentAt, ...columns }) =>
+/**
+ * The update for someone who wrote, which opens their 24-hour window and returns their id. It finds
+ * them by `id`, or else only if each of their keys is already theirs.
+ */
+export const reopenWindow = (db, { id, sentAt, ...columns }) =>
 	db
 		.updateTable('persons')
 		.set({ ...columns, windowOpenedAt: sql`greatest(window_opened_at, ${sentAt})` })
 		.where((eb) => eb.and(id ? { id } : { phone: columns.phone, userId: columns.userId }))
-		.returning('id'),
-);
+		.returning('id');
 
-/** Notes that someone wrote, which opens their 24-hour window, and resolves their id. */
-export async function notePersonWrote(tx, { sender, phoneNumberId, sentAt }) {
-	const columns = { ...columnsOf(sender), phoneNumberId };
-	const [known] = await reopenWindow(tx.db, { ...columns, sentAt });
-	if (known) return known.id;
-
-	const partlyKnown = await findAsOne(tx, [sender]);
-	const [person] = partlyKnown
-		? await reopenWindow(tx.db, { ...columns, sentAt, id: partlyKnown.id })
-		: await tx.db
+/** Resolves the id of a sender whom `reopenWindow` did not find: new, or known by one key only. */
+export async function meetPerson(tx, { sentAt, ...columns }) {
+	const partlyKnown = await findAsOne(tx, [columns]);
+	const saving = partlyKnown
+		? reopenWindow(tx.db, { ...columns, sentAt, id: partlyKnown.id })
+		: tx.db
 				.insertInto('persons')
 				.values({ ...columns, windowOpenedAt: sentAt })
-				.returning('id')
-				.execute();
-	return person.id;
+				.returning('id');
+	return (await saving.executeTakeFirst()).id;
 }
 
 /** Follows someone to a new number, so that their reminders do not go to its next owner. */
