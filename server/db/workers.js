@@ -5,7 +5,7 @@ import { nextTimers } from './timers.js';
 import { createWorker } from './worker.js';
 
 const POLL_EVERY = SECOND / 2;
-const SHORTEST_POLL = SECOND / 50;
+const SHORTEST_POLL = SECOND / 20;
 
 /** Starts a worker for each of `handlers`, and polls for timers and other processes' jobs. */
 export function startWorkers(core, handlers) {
