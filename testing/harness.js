@@ -21,6 +21,8 @@ export async function startSandbox({ now = START, ...options } = {}) {
 		...database?.place,
 		now: Date.parse(now),
 		...options,
+		// As behind a proxy, so that the addresses which the players give are believed.
+		environment: { TRUSTED_PROXIES: '127.0.0.1', ...options.environment },
 	});
 	const api = apiClient(sandbox.url);
 	const moveClockTo = (instant) =>

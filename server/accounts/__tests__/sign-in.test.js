@@ -8,7 +8,7 @@ import { PASSWORD, startSandbox } from '#testing/harness';
 import { createResetLink } from '../password-reset.js';
 
 let world;
-before(async () => (world = await startSandbox({ environment: { TRUSTED_PROXIES: '127.0.0.1' } })));
+before(async () => (world = await startSandbox()));
 beforeEach(() => world.advance(MINUTE));
 after(() => world.close());
 
