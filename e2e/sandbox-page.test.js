@@ -10,8 +10,8 @@ let browser;
 before(async () => (browser = await launchBrowser()));
 after(() => browser.close());
 
-async function openPage(t, options) {
-	const world = await startSandbox({ demo: true });
+async function openPage(t, { demo = true, ...options } = {}) {
+	const world = await startSandbox({ demo });
 	// The browser's own zone is far from the practice's, and must not show.
 	const page = await newPhone(browser, { timezoneId: 'Asia/Tokyo', ...options });
 	t.after(() => page.context().close().then(world.close));
@@ -91,4 +91,12 @@ test("a new patient pastes another practice's link, and markup stays text", asyn
 	await page.getByRole('listitem').locator('strong').first().waitFor();
 	const [{ waPhone }] = await other.conversations();
 	assert.equal(waPhone, '+525570000002');
+});
+
+test('the page links to the app, unless the sandbox is empty', async (t) => {
+	const linksToApp = ({ page }) => page.getByRole('link', { name: 'Abrir la app' }).isVisible();
+	assert.equal(await linksToApp(await openPage(t)), true);
+	const empty = await openPage(t, { demo: false });
+	await see(empty.page, 'Sin demo');
+	assert.equal(await linksToApp(empty), false);
 });

@@ -103,7 +103,7 @@
 			<section class="card" aria-labelledby="app-title">
 				<div class="row">
 					<h2 id="app-title">App del profesional</h2>
-					<a class="button" href="/app/" target="_blank">Abrir la app</a>
+					<a id="open-app" class="button" href="/app/" target="_blank">Abrir la app</a>
 				</div>
 				<dl id="demo"></dl>
 			</section>

@@ -7,7 +7,9 @@ const PUSHES_SHOWN = 30;
 export function showDemoSignIn(demo) {
 	const facts = demo
 		? { Consultorio: demo.displayName, Correo: demo.email, Contraseña: demo.password }
-		: { 'Sin demo': 'Crea una cuenta y pega su link en el chat.' };
+		: { 'Sin demo': 'Crea una cuenta por la API y pega su link en el chat.' };
+	// A sandbox without the demo has no web build either.
+	byId('open-app').hidden = !demo;
 	byId('demo').replaceChildren(
 		...Object.entries(facts).flatMap(([name, value]) => [
 			element('dt', {}, name),
