@@ -1,6 +1,6 @@
 import { create as createHttpClient } from 'axios';
 import { SERVER_URL } from '@/lib/serverUrl';
-import { setOnline } from '@/stores/connection';
+import { startReachReport } from '@/stores/connection';
 import { endSession, useSession } from '@/stores/session';
 
 const TIMEOUT_MS = 15_000;
@@ -28,9 +28,9 @@ export const http = createHttpClient({
 	transitional: { clarifyTimeoutError: true },
 });
 
-async function explain({ response, code }, token) {
+async function explain({ response, code }, token, reportReach) {
 	if (code === 'ETIMEDOUT') return new ApiError(TIMED_OUT);
-	setOnline(Boolean(response));
+	reportReach(Boolean(response));
 	if (!response) return new ApiError(OFFLINE);
 	// A late answer to an earlier session's call must not end the present one.
 	if (response.status === 401 && token && token === useSession.getState().token) {
@@ -42,12 +42,13 @@ async function explain({ response, code }, token) {
 async function send(request) {
 	const { token } = useSession.getState();
 	const headers = token ? { Authorization: `Bearer ${token}` } : {};
+	const reportReach = startReachReport();
 	try {
 		const { data } = await http.request({ ...request, headers });
-		setOnline(true);
+		reportReach(true);
 		return data;
 	} catch (error) {
-		throw await explain(error, token);
+		throw await explain(error, token, reportReach);
 	}
 }
 

@@ -3,15 +3,20 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { probeServer } from '@/api/client';
 import { watchNetwork } from '@/lib/deviceNetwork';
-import { setOnline, useOnline } from '@/stores/connection';
+import { noteNetworkChange, useOnline } from '@/stores/connection';
 
 const PROBE_EVERY_MS = 4000;
+
+function followNetwork(connected) {
+	noteNetworkChange(connected);
+	if (connected) probeServer();
+}
 
 /** Keeps the offline state true, and refreshes stale data when the app returns to the front. */
 export function useConnectionWatch() {
 	const online = useOnline();
 
-	useEffect(() => watchNetwork((connected) => (connected ? probeServer() : setOnline(false))), []);
+	useEffect(() => watchNetwork(followNetwork), []);
 
 	useEffect(() => {
 		if (online) return undefined;

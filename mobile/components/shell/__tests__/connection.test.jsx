@@ -1,0 +1,49 @@
+import NetInfo from '@react-native-community/netinfo';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { api } from '@/api/client';
+import { queryClient } from '@/lib/queryClient';
+import { noNetwork } from '@/testing/fakeServer';
+import { openApp } from '@/testing/openApp';
+
+const reportNetwork = (isConnected) =>
+	act(async () => NetInfo.addEventListener.mock.lastCall[0]({ isConnected }));
+
+async function openLoaded() {
+	const server = await openApp('/settings');
+	await screen.findAllByRole('switch');
+	await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+	return server;
+}
+
+/** Opens the app with one call under way, and resolves the two ways to end it. */
+async function openWithSlowCall() {
+	const server = await openLoaded();
+	const ends = {};
+	server.answers['GET /slots'] = () =>
+		new Promise((resolve, reject) => Object.assign(ends, { resolve, reject }));
+	await act(async () => void Promise.allSettled([api.get('/slots')]));
+	return ends;
+}
+
+test('an answer that was on its way when the network went leaves the app offline', async () => {
+	const call = await openWithSlowCall();
+	await reportNetwork(false);
+	await act(async () => call.resolve({}));
+	expect(screen.getByText('Sin conexión')).toBeOnTheScreen();
+});
+
+test('a call that fails after the network has come back leaves the app online', async () => {
+	const call = await openWithSlowCall();
+	await reportNetwork(false);
+	await reportNetwork(true);
+	await act(async () => call.reject(noNetwork()));
+	expect(screen.queryByText('Sin conexión')).toBeNull();
+});
+
+test('a server that answers is believed over a device that reports no network', async () => {
+	await openLoaded();
+	await reportNetwork(false);
+	expect(screen.getByText('Sin conexión')).toBeOnTheScreen();
+	await act(() => api.get('/health'));
+	expect(screen.queryByText('Sin conexión')).toBeNull();
+});
