@@ -3,26 +3,27 @@ import { create } from 'zustand';
 
 const useConnection = create(() => ({ online: true }));
 
+let changes = 0;
+
 export function setOnline(online) {
+	if (online !== useConnection.getState().online) changes++;
 	useConnection.setState({ online });
 	onlineManager.setOnline(online);
 }
 
-let networkChanges = 0;
-
 export function noteNetworkChange(connected) {
-	networkChanges++;
+	changes++;
 	if (!connected) setOnline(false);
 }
 
 /**
  * Returns how a call that starts now says whether it reached the server. Its word is dropped if the
- * device's network changes meanwhile, since it then speaks of a network that is gone.
+ * connection changes meanwhile, since it is then older than what is already known.
  */
 export function startReachReport() {
-	const changesAtStart = networkChanges;
+	const changesAtStart = changes;
 	return (reached) => {
-		if (networkChanges === changesAtStart) setOnline(reached);
+		if (changes === changesAtStart) setOnline(reached);
 	};
 }
 

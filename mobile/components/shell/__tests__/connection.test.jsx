@@ -2,7 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { api } from '@/api/client';
 import { queryClient } from '@/lib/queryClient';
-import { noNetwork } from '@/testing/fakeServer';
+import { failing, noNetwork } from '@/testing/fakeServer';
 import { openApp } from '@/testing/openApp';
 
 const reportNetwork = (isConnected) =>
@@ -19,6 +19,7 @@ async function openLoaded() {
 async function openWithSlowCall() {
 	const server = await openLoaded();
 	const ends = {};
+	server.answers['GET /patients'] = failing(noNetwork());
 	server.answers['GET /slots'] = () =>
 		new Promise((resolve, reject) => Object.assign(ends, { resolve, reject }));
 	await act(async () => void Promise.allSettled([api.get('/slots')]));
@@ -28,6 +29,13 @@ async function openWithSlowCall() {
 test('an answer that was on its way when the network went leaves the app offline', async () => {
 	const call = await openWithSlowCall();
 	await reportNetwork(false);
+	await act(async () => call.resolve({}));
+	expect(screen.getByText('Sin conexión')).toBeOnTheScreen();
+});
+
+test('so does one that was on its way when another call found no network', async () => {
+	const call = await openWithSlowCall();
+	await act(() => Promise.allSettled([api.get('/patients')]));
 	await act(async () => call.resolve({}));
 	expect(screen.getByText('Sin conexión')).toBeOnTheScreen();
 });
