@@ -1,9 +1,10 @@
 /** Calls the API as the app does. Resolves the answer's body, and throws on a refusal. */
-export function apiClient(url, token) {
+export function apiClient(url, token, headers) {
 	async function request(method, path, body) {
 		const response = await fetch(url + path, {
 			method,
 			headers: {
+				...headers,
 				...(token && { authorization: `Bearer ${token}` }),
 				...(body !== undefined && { 'content-type': 'application/json' }),
 			},

@@ -26,21 +26,6 @@ export const slotsIn = (message) => message.options.filter(({ title }) => /\d:\d
 
 export const titlesIn = (message) => message.options.map(({ title }) => title);
 
-/** Each professional has an address of their own, since one address gets 60 sign-ups a minute. */
-async function signUpFromOwnAddress(url, number, signIn) {
-	const response = await fetch(`${url}/auth/signup`, {
-		method: 'POST',
-		headers: {
-			'content-type': 'application/json',
-			'x-forwarded-for': `198.18.${number >> 8}.${number & 255}`,
-		},
-		body: JSON.stringify(signIn),
-	});
-	const body = await response.json();
-	assert.ok(response.ok, `sign-up answered ${response.status}: ${JSON.stringify(body)}`);
-	return body;
-}
-
 function playPatient({ standIns: { whatsapp }, settle }, from) {
 	const act = (action) => repliesTo({ from, ...action }, { whatsapp, settle });
 	const received = () => whatsapp.sentTo(from);
@@ -111,7 +96,9 @@ export function playersOn(stage) {
 			const { account = `agenda${number}@example.com` } = settings;
 			const email = settings.email ?? `profesional${number}@example.com`;
 			const signIn = { email, password: PASSWORD };
-			const { token } = await signUpFromOwnAddress(url, number, signIn);
+			// Each has an address of their own, since one address gets 60 sign-ups a minute.
+			const origin = { 'x-forwarded-for': `198.18.${number >> 8}.${number & 255}` };
+			const { token } = await apiClient(url, null, origin).post('/auth/signup', signIn);
 			const api = apiClient(url, token);
 			const device = `ExponentPushToken[phone-${number}]`;
 			const me = await setUpPractice(api, standIns.google, {
