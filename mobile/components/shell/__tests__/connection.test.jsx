@@ -15,11 +15,9 @@ async function openLoaded() {
 	return server;
 }
 
-/** Opens the app with one call under way, and resolves the two ways to end it. */
-async function openWithSlowCall() {
-	const server = await openLoaded();
+/** Leaves one call under way, and resolves the two ways to end it. */
+async function startSlowCall(server) {
 	const ends = {};
-	server.answers['GET /patients'] = failing(noNetwork());
 	server.answers['GET /slots'] = () =>
 		new Promise((resolve, reject) => Object.assign(ends, { resolve, reject }));
 	await act(async () => void Promise.allSettled([api.get('/slots')]));
@@ -27,21 +25,23 @@ async function openWithSlowCall() {
 }
 
 test('an answer that was on its way when the network went leaves the app offline', async () => {
-	const call = await openWithSlowCall();
+	const call = await startSlowCall(await openLoaded());
 	await reportNetwork(false);
 	await act(async () => call.resolve({}));
 	expect(screen.getByText('Sin conexión')).toBeOnTheScreen();
 });
 
-test('so does one that was on its way when another call found no network', async () => {
-	const call = await openWithSlowCall();
+test('an answer that was on its way when another call failed leaves the app offline', async () => {
+	const server = await openLoaded();
+	const call = await startSlowCall(server);
+	server.answers['GET /patients'] = failing(noNetwork());
 	await act(() => Promise.allSettled([api.get('/patients')]));
 	await act(async () => call.resolve({}));
 	expect(screen.getByText('Sin conexión')).toBeOnTheScreen();
 });
 
 test('a call that fails after the network has come back leaves the app online', async () => {
-	const call = await openWithSlowCall();
+	const call = await startSlowCall(await openLoaded());
 	await reportNetwork(false);
 	await reportNetwork(true);
 	await act(async () => call.reject(noNetwork()));
